@@ -1,0 +1,17 @@
+const path = require('node:path');
+const { getDefaultConfig } = require('expo/metro-config');
+const { withNativeWind } = require('nativewind/metro');
+
+/** Builds the Metro configuration for `projectRoot`: the repository root or `dev/`. */
+function createMetroConfig(projectRoot) {
+  const config = { ...getDefaultConfig(projectRoot), watchFolders: [__dirname] };
+  return withNativeWind(config, {
+    input: path.join(__dirname, 'global.css'),
+    configPath: path.join(__dirname, 'tailwind.config.ts'),
+    // NativeWind defaults to 14 on a phone; 16 matches the browser preview.
+    inlineRem: 16,
+    disableTypeScriptGeneration: true,
+  });
+}
+
+module.exports = { createMetroConfig };
