@@ -1,0 +1,66 @@
+import {
+  addDays,
+  type DateRange,
+  fromDayIndex,
+  type IsoDate,
+  listDates,
+  toDayIndex,
+} from '../../utils/isoDate';
+import type { CalendarDay, WorkCalendar } from '../calendar/workCalendar';
+
+export interface DayDeduction {
+  date: IsoDate;
+  day: CalendarDay;
+  leaveDays: number;
+}
+
+/** Narrows `range` to its first and last working day. Returns `null` when it has none. */
+export function findLeaveRange(calendar: WorkCalendar, range: DateRange): DateRange | null {
+  let firstIndex = toDayIndex(range.start);
+  let lastIndex = toDayIndex(range.end);
+  while (firstIndex <= lastIndex && calendar.getDay(firstIndex).kind !== 'work') firstIndex++;
+  if (firstIndex > lastIndex) return null;
+  while (calendar.getDay(lastIndex).kind !== 'work') lastIndex--;
+  return { start: fromDayIndex(firstIndex), end: fromDayIndex(lastIndex) };
+}
+
+/** Lists every date of `range` with the leave that it costs. */
+export function listDeductions(calendar: WorkCalendar, range: DateRange): DayDeduction[] {
+  const leaveRange = findLeaveRange(calendar, range);
+  return listDates(range).map((date) => {
+    const day = calendar.getDay(toDayIndex(date));
+    const isOnLeave = leaveRange !== null && date >= leaveRange.start && date <= leaveRange.end;
+    return { date, day, leaveDays: isOnLeave ? day.leaveCost : 0 };
+  });
+}
+
+export function calculateLeaveDays(calendar: WorkCalendar, start: IsoDate, end: IsoDate): number {
+  return listDeductions(calendar, { start, end }).reduce(
+    (sum, { leaveDays }) => sum + leaveDays,
+    0,
+  );
+}
+
+/** Whether the user is at work on `day` without leave. */
+export function isAtWork(day: CalendarDay): boolean {
+  return day.kind === 'work' || day.kind === 'workedHoliday';
+}
+
+function findAdjacentWorkDate(calendar: WorkCalendar, date: IsoDate, step: 1 | -1): IsoDate {
+  let dayIndex = toDayIndex(date) + step;
+  while (!isAtWork(calendar.getDay(dayIndex))) dayIndex += step;
+  return fromDayIndex(dayIndex);
+}
+
+/** Returns the first day at work after `lastLeaveDate`. */
+export function getReturnDate(calendar: WorkCalendar, lastLeaveDate: IsoDate): IsoDate {
+  return findAdjacentWorkDate(calendar, lastLeaveDate, 1);
+}
+
+/** Extends `leaveRange` over the days off before and after it. */
+export function getDaysOffRange(calendar: WorkCalendar, leaveRange: DateRange): DateRange {
+  return {
+    start: addDays(findAdjacentWorkDate(calendar, leaveRange.start, -1), 1),
+    end: addDays(getReturnDate(calendar, leaveRange.end), -1),
+  };
+}
