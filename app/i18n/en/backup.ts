@@ -1,0 +1,4 @@
+import type { Translation } from '../translationTypes';
+import type { backup as source } from '../tr/backup';
+
+export const backup: Translation<typeof source> = {};

@@ -1,0 +1,52 @@
+import type { Translation } from '../translationTypes';
+import type { common as source } from '../tr/common';
+
+export const common: Translation<typeof source> = {
+  appName: 'Arife',
+  appSubtitle: 'Leave and salary planner',
+  tabs: { home: 'Home', optimizer: 'Breaks', myLeave: 'My Leave', salary: 'Salary' },
+  back: 'Back',
+  cancel: 'Cancel',
+  close: 'Close',
+  dismissSheet: 'Dismiss the sheet',
+  done: 'Done',
+  save: 'Save',
+  delete: 'Delete',
+  edit: 'Edit',
+  undo: 'Undo',
+  retry: 'Try again',
+  openSettings: 'Open Settings',
+  optional: 'optional',
+  notSet: 'Not set',
+  today: 'Today',
+  tomorrow: 'Tomorrow',
+  selectDate: 'Choose a date',
+  clearField: 'Clear: %{label}',
+  increase: 'Increase: %{label}',
+  decrease: 'Decrease: %{label}',
+  dayCount: { one: '%{count} day', other: '%{count} days' },
+  discard: {
+    title: 'Your changes are not saved',
+    message: 'If you leave now, you lose what you entered.',
+    confirm: 'Leave without saving',
+    cancel: 'Keep editing',
+  },
+  validation: {
+    required: 'Fill in this field.',
+    tooLong: 'Use %{count} characters or fewer.',
+    amountUnreadable: 'We could not read this amount. Example: 45,000 or 45,000.50',
+    amountZero: 'The amount must be more than zero.',
+    amountTooLarge: 'The amount can be %{maximum} at most.',
+    numberOutOfRange: 'Enter a number from %{minimum} to %{maximum}.',
+    integerOutOfRange: 'Enter a whole number from %{minimum} to %{maximum}.',
+  },
+  saveFailure: {
+    writeRejected: 'Not saved. Free up space on your phone and try again.',
+    tooLarge: 'Not saved: your data has reached the size limit. Delete a few old records.',
+    invalid: 'Not saved: a value is invalid, or you have reached the record limit.',
+  },
+  crash: {
+    title: 'Something went wrong',
+    message: 'Your saved data is still on your phone. You can try again.',
+  },
+};

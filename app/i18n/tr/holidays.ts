@@ -1,0 +1,26 @@
+export const holidays = {
+  names: {
+    newYear: 'Yılbaşı',
+    nationalSovereignty: 'Ulusal Egemenlik ve Çocuk Bayramı',
+    labour: 'Emek ve Dayanışma Günü',
+    youthAndSports: 'Atatürk’ü Anma, Gençlik ve Spor Bayramı',
+    democracy: 'Demokrasi ve Millî Birlik Günü',
+    victory: 'Zafer Bayramı',
+    republic: 'Cumhuriyet Bayramı',
+    ramadanFeast: 'Ramazan Bayramı',
+    sacrificeFeast: 'Kurban Bayramı',
+  },
+  shortNames: {
+    newYear: 'Yılbaşı',
+    nationalSovereignty: '23 Nisan',
+    labour: '1 Mayıs',
+    youthAndSports: '19 Mayıs',
+    democracy: '15 Temmuz',
+    victory: 'Zafer Bayramı',
+    republic: 'Cumhuriyet Bayramı',
+    ramadanFeast: 'Ramazan Bayramı',
+    sacrificeFeast: 'Kurban Bayramı',
+  },
+  eve: 'Arife',
+  schoolBreaks: { midterm: 'Ara tatil', semester: 'Yarıyıl tatili', summer: 'Yaz tatili' },
+} as const;
