@@ -1,0 +1,3 @@
+import type { Clock } from './Clock';
+
+export const deviceClock: Clock = { getNow: () => new Date() };

@@ -1,0 +1,41 @@
+import { z } from 'zod';
+import {
+  EXCUSE_REASONS,
+  LEAVE_STATUSES,
+  LEAVE_TYPES,
+  type LeaveRecord,
+  type LeaveTracking,
+} from '../../domain/leave/leaveRecord';
+import type { SavedCalendarEvent } from '../../domain/leave/savedCalendarEvent';
+import { LIMITS } from '../../domain/limits';
+import {
+  dateRangeShape,
+  idSchema,
+  instantSchema,
+  isoDateSchema,
+  isOrderedRange,
+} from './valueSchemas';
+
+export const leaveRecordSchema = z
+  .object({
+    id: idSchema,
+    type: z.enum(LEAVE_TYPES),
+    ...dateRangeShape,
+    hours: z.number().positive().nullable(),
+    excuseReason: z.enum(EXCUSE_REASONS).nullable(),
+    days: z.number().positive(),
+    status: z.enum(LEAVE_STATUSES),
+    note: z.string().max(LIMITS.noteLength).nullable(),
+    createdAt: instantSchema,
+  })
+  .refine(isOrderedRange, { path: ['end'] }) satisfies z.ZodType<LeaveRecord>;
+
+export const leaveTrackingSchema = z.object({
+  enteredOn: isoDateSchema.nullable(),
+  correctionDays: z.number(),
+}) satisfies z.ZodType<LeaveTracking>;
+
+export const savedCalendarEventSchema = z.object({
+  ...dateRangeShape,
+  eventId: z.string(),
+}) satisfies z.ZodType<SavedCalendarEvent>;

@@ -1,0 +1,18 @@
+import { z } from 'zod';
+import { LIMITS } from '../../domain/limits';
+import { LAST_DAY_OF_MONTH } from '../../domain/payday/payday';
+import { type DateRange, isIsoDate } from '../../utils/isoDate';
+
+export const idSchema = z.string().min(1).max(64);
+export const isoDateSchema = z.string().refine(isIsoDate);
+export const isoMonthSchema = z.string().refine((month) => isIsoDate(`${month}-01`));
+export const instantSchema = z.iso.datetime();
+export const dayOfMonthSchema = z.int().min(1).max(LAST_DAY_OF_MONTH);
+export const kurusSchema = z.int().positive().max(LIMITS.amountKurus);
+export const nameSchema = z.string().min(1).max(LIMITS.nameLength);
+
+export const dateRangeShape = { start: isoDateSchema, end: isoDateSchema };
+
+export function isOrderedRange({ start, end }: DateRange): boolean {
+  return start <= end;
+}
