@@ -1,0 +1,71 @@
+import { useEffect, useEffectEvent } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
+import { useLocalizer } from '../context/LocalizerContext';
+import { useAppState } from '../context/StoreContext';
+import { type ToastContent, useToast } from '../hooks/useToast';
+import type { SaveFailure } from '../store/userDataStorage';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+/** Clears the tab bar and a screen's footer. */
+const BOTTOM_OFFSET = 88;
+
+function ToastMessage({
+  props: { message, tone, action },
+  isVisible,
+  hide,
+}: ToastConfigParams<ToastContent>) {
+  if (!isVisible) return null;
+
+  function handleAction() {
+    hide();
+    return action?.onPress();
+  }
+
+  return (
+    <View className="mx-4 min-h-[52px] flex-row items-center gap-2.5 self-stretch rounded-2xl bg-inverse px-4 py-1">
+      <Icon
+        name={tone === 'error' ? 'alert-circle' : 'checkmark-circle'}
+        color={tone === 'error' ? 'red' : 'green'}
+      />
+      <Text variant="footnote" weight="medium" color="on-inverse" className="flex-1 py-2">
+        {message}
+      </Text>
+      {action && (
+        <Touchable onPress={handleAction} className="min-h-11 min-w-11 items-center justify-center">
+          <Text weight="semibold" color="inverse-primary">
+            {action.label}
+          </Text>
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+const TOAST_CONFIG: ToastConfig = {
+  message: (params) => <ToastMessage {...params} />,
+  // The library renders this type, hidden, until the first toast.
+  success: () => null,
+};
+
+/** Shows the toasts of `useToast`, and every failed write of the store. */
+export function ToastHost() {
+  const { t } = useLocalizer();
+  const insets = useSafeAreaInsets();
+  const showToast = useToast();
+  const saveFailure = useAppState((state) => state.saveFailure);
+  const showSaveFailure = useEffectEvent((reason: SaveFailure) =>
+    showToast({ tone: 'error', message: t(`common.saveFailure.${reason}`) }),
+  );
+
+  useEffect(() => {
+    if (saveFailure) showSaveFailure(saveFailure.reason);
+  }, [saveFailure]);
+
+  return (
+    <Toast config={TOAST_CONFIG} position="bottom" bottomOffset={insets.bottom + BOTTOM_OFFSET} />
+  );
+}
