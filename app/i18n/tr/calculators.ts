@@ -1,1 +1,8 @@
-export const calculators = {} as const;
+export const calculators = {
+  titles: {
+    grossNet: 'Brüt – Net',
+    raiseVsInflation: 'Zam ve enflasyon',
+    severance: 'Kıdem tazminatı',
+    rentIncrease: 'Kira artışı',
+  },
+} as const;
