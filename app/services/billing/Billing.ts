@@ -1,13 +1,5 @@
-import type { Entitlement, PlanKind } from '../../domain/premium/entitlement';
-
-export interface Product {
-  productId: string;
-  kind: PlanKind;
-  /** Formatted by the store, in the user's currency. */
-  displayPrice: string;
-  /** The free trial that this user is eligible for; `null` when there is none. */
-  trialDays: number | null;
-}
+import type { Entitlement } from '../../domain/premium/entitlement';
+import type { Product } from '../../domain/premium/products';
 
 export type PurchaseResult =
   | { status: 'purchased'; entitlement: Entitlement }
@@ -17,8 +9,12 @@ export type PurchaseResult =
 export interface Billing {
   getProducts(): Promise<Product[]>;
   purchase(productId: string): Promise<PurchaseResult>;
+  /** Like `currentEntitlements`, but the store may first ask the user to sign in. */
   restore(): Promise<Entitlement[]>;
   currentEntitlements(): Promise<Entitlement[]>;
-  /** Reports a change outside `purchase`. Returns a function that removes `listener`. */
-  addEntitlementListener(listener: (entitlement: Entitlement) => void): () => void;
+  /**
+   * Reports that `currentEntitlements` changed outside `purchase`: an approval, a renewal or a
+   * refund. Returns a function that removes `listener`.
+   */
+  addEntitlementListener(listener: () => void): () => void;
 }

@@ -7,4 +7,5 @@ export const entitlementSchema = z.object({
   kind: z.enum(PLAN_KINDS),
   state: z.enum(ENTITLEMENT_STATES),
   expiresAt: instantSchema.nullable(),
+  isExpiryEstimated: z.boolean().optional(),
 }) satisfies z.ZodType<Entitlement>;
