@@ -1,4 +1,161 @@
 import type { Translation } from '../translationTypes';
 import type { settings as source } from '../tr/settings';
 
-export const settings: Translation<typeof source> = {};
+export const settings: Translation<typeof source> = {
+  title: 'Settings',
+  saved: 'Saved',
+  groups: {
+    profile: 'You and your job',
+    leave: 'Leave planning',
+    app: 'App',
+    about: 'Information',
+  },
+  links: {
+    referenceData: { title: 'Reference data', subtitle: 'Sources, latest figures and rates' },
+    privacy: { title: 'Privacy', subtitle: 'Your data stays on your phone' },
+    about: { title: 'About', subtitle: 'Version and app details' },
+  },
+  language: { title: 'Language', system: 'Same as the phone', tr: 'Türkçe', en: 'English' },
+  theme: { title: 'Theme', system: 'Same as the phone', light: 'Light', dark: 'Dark' },
+  profile: {
+    title: 'Profile',
+    fullName: 'Full name',
+    jobTitle: 'Job title',
+    employer: 'Employer',
+    note: 'These details go on your leave request letter. You can leave any of them blank.',
+  },
+  dates: {
+    title: 'Hire and birth dates',
+    hireSummary: 'Hired %{date}',
+    birthSummary: 'Born %{date}',
+    hireDate: 'Hire date',
+    hireHint: 'The day you started with your current employer.',
+    birthDate: 'Birth date',
+    birthHint: 'At 18 or under, and at 50 or over, annual leave is at least 20 days.',
+    entitlement: 'Your annual leave',
+    firstEntitlement: 'Your first annual leave',
+    dayUnit: 'days',
+    nextAccrual: 'New leave on %{date}',
+    restartTitle: 'Your leave balance will be recalculated',
+    restart:
+      'Tracking restarts at your latest work anniversary, with no days carried over. Your leave records stay.',
+    restartWithCorrection:
+      'Your balance correction (%{days}) and carried-over days are reset; you can correct the balance again afterwards. Your leave records stay.',
+    errors: {
+      tooEarly: 'This date is too long ago. Check the year.',
+      birthInFuture: 'Your birth date cannot be in the future.',
+      hireTooLate: 'Your hire date can be a year from now at most.',
+      hireBeforeBirth: 'Your hire date cannot be before your birth date.',
+      underAge: 'You would have been under %{age} on this date. Check both dates.',
+    },
+  },
+  schedule: {
+    title: 'Work schedule',
+    kinds: {
+      weekdays: { label: 'Monday to Friday', description: 'Weekends off' },
+      saturdayFull: { label: 'Full-day Saturdays', description: '6 days a week' },
+      saturdayHalf: { label: 'Half-day Saturdays', description: '5.5 days a week' },
+      custom: { label: 'Custom week', description: 'Choose each day yourself' },
+      rotating: { label: 'Rotating shifts', description: 'A cycle that repeats' },
+    },
+    workloads: { full: 'Full', half: 'Half', off: 'Off' },
+    halfDay: '%{weekday} (half)',
+    weekTitle: 'Your week',
+    rotationTitle: 'Your cycle',
+    presetLabel: 'Common patterns',
+    presets: {
+      fourOnTwoOff: '4 on, 2 off',
+      twoOnTwoOff: '2 on, 2 off',
+      alternateSaturdays: 'Alternate Saturdays',
+    },
+    cycleSummary: '%{count}-day cycle',
+    cycleLength: 'Cycle length',
+    cycleDay: 'Day %{day}: %{workload}',
+    cycleHint: 'Tap a day to change it.',
+    anchorDate: 'Day 1 of the cycle',
+    anchorHint: 'Any day on which the cycle starts. It can be in the past.',
+    workingSaturday: 'Your next working Saturday',
+    previewTitle: 'The next weeks',
+    previewNote: 'This preview leaves out public holidays.',
+    noWorkingDay: 'Choose at least one working day.',
+  },
+  payday: {
+    title: 'Payday',
+    question: 'Which day of the month?',
+    dayOfMonth: 'Day %{day} of each month',
+    lastWorking: 'Last working day',
+    next: 'Your next payday',
+    daysLeft: { one: '%{count} day to go', other: '%{count} days to go' },
+    moved: 'Moved earlier, because %{date} is not a working day.',
+    note: 'A payday on a weekend or public holiday moves to the working day before. A shorter month uses its last day.',
+    clear: 'Remove payday',
+  },
+  salary: {
+    title: 'Net salary',
+    label: 'Monthly net salary',
+    hint: 'What reaches your account after deductions. It applies from %{date}.',
+    minimumWageLabel: 'Against the net minimum wage',
+    minimumWageUnit: 'times',
+    minimumWage: 'Net minimum wage: %{amount}',
+    history: 'Salary history',
+    historyDescription: 'Add, correct or delete earlier salaries',
+    limitReached: 'You can keep %{count} salary entries at most. Delete one in Salary history.',
+  },
+  employer: {
+    title: 'Employer rules',
+    intro:
+      'Employers count leave days differently. If you are not sure, check your contract or ask HR.',
+    defaultSummary: 'No special rules',
+    countsSaturdayAsLeave: {
+      title: 'Saturday counts as leave',
+      example: 'Even if you do not work Saturdays, two weeks of leave cost 11 days, not 10.',
+    },
+    countsEveAsFullDay: {
+      title: 'An eve costs a full day',
+      example: 'Leave on the eve of a holiday costs 1 day, not half a day.',
+    },
+    worksOnPublicHolidays: {
+      title: 'I work on public holidays',
+      example:
+        'A holiday is off only between two leave days: for a Thursday, take Wednesday and Friday.',
+    },
+    contractualDays: 'Annual leave in your contract',
+    contractualHint:
+      'It applies when it is above the legal minimum: with 14 days by law and 18 by contract, you get 18.',
+    contractualSummary: { one: '%{count} day by contract', other: '%{count} days by contract' },
+    dayUnit: 'days',
+    note: 'Leave that you have already saved keeps its day count. The rules apply to new calculations.',
+  },
+  markedDates: {
+    companyDaysOff: {
+      title: 'Company days off',
+      intro:
+        'Days when your workplace is closed, or announced administrative leave. They cost no leave.',
+      emptyTitle: 'No company days off yet',
+      emptyMessage: 'Add a day or a range above, and your breaks count those days as days off.',
+    },
+    blockedDates: {
+      title: 'Blocked dates',
+      intro: 'Days when you have to be at work, such as month-end closing or the busy season.',
+      emptyTitle: 'No blocked dates yet',
+      emptyMessage: 'Add a day or a range above, and no break puts leave on those days.',
+    },
+    none: 'None',
+    start: 'First day',
+    end: 'Last day',
+    endHint: 'Leave blank for a single day.',
+    add: 'Add to the list',
+    listTitle: { one: '%{count} day on your list', other: '%{count} days on your list' },
+    past: 'Past',
+    remove: 'Remove: %{dates}',
+    added: 'Added: %{dates}',
+    removed: 'Removed: %{dates}',
+    errors: {
+      startRequired: 'Choose the first day.',
+      endBeforeStart: 'The last day cannot be before the first day.',
+      alreadyMarked: 'This is already on your list.',
+      limitExceeded:
+        'Company days off and blocked dates can total %{limit} days at most. You have room for %{count} more.',
+    },
+  },
+};
