@@ -1,0 +1,50 @@
+import { MINIMUM_WAGES, type MinimumWage } from '../../data/minimumWages';
+import { type IsoDate, shiftMonth, toIsoMonth } from '../../utils/isoDate';
+import { findMinimumWage } from '../payroll/minimumWage';
+import type { SalaryEntry } from './salaryEntry';
+import { divideSalaryByPrices, type MonthlyValue } from './salaryHistory';
+
+export interface MinimumWagePeriod {
+  minimumWage: MinimumWage;
+  /** The multiple in the period's last month so far; `null` before the first salary entry. */
+  multiple: number | null;
+}
+
+export interface MinimumWageHistory {
+  /** Net salary over net minimum wage, by month, in chronological order. */
+  multiples: MonthlyValue[];
+  /** Latest first. */
+  periods: MinimumWagePeriod[];
+}
+
+/** Returns net over net on `date`, or `null` when no minimum wage is bundled for it. */
+export function calculateMinimumWageMultiple(netKurus: number, date: IsoDate): number | null {
+  const minimumWage = findMinimumWage(date);
+  return minimumWage && netKurus / minimumWage.netKurus;
+}
+
+function listMonthlyWages({ start, end, netKurus }: MinimumWage, today: IsoDate): MonthlyValue[] {
+  const lastMonth = toIsoMonth(end < today ? end : today);
+  const wages: MonthlyValue[] = [];
+  for (let month = toIsoMonth(start); month <= lastMonth; month = shiftMonth(month, 1)) {
+    wages.push({ month, value: netKurus });
+  }
+  return wages;
+}
+
+export function calculateMinimumWageHistory(
+  entries: readonly SalaryEntry[],
+  today: IsoDate,
+): MinimumWageHistory {
+  const minimumWages = MINIMUM_WAGES.filter(({ start }) => start <= today);
+  const monthlyWages = minimumWages.flatMap((minimumWage) => listMonthlyWages(minimumWage, today));
+  const multiples = divideSalaryByPrices(entries, monthlyWages, today);
+  const periods = minimumWages.reverse().map((minimumWage) => {
+    const endMonth = toIsoMonth(minimumWage.end);
+    return {
+      minimumWage,
+      multiple: multiples.filter(({ month }) => month <= endMonth).pop()?.value ?? null,
+    };
+  });
+  return { multiples, periods };
+}

@@ -1,0 +1,26 @@
+import { Figure } from '../../../components/Figure';
+import { HeroCard } from '../../../components/HeroCard';
+import { Notice } from '../../../components/Notice';
+import { Text } from '../../../components/Text';
+import { useLocalizer } from '../../../context/LocalizerContext';
+import type { SalaryChange } from '../../../domain/salary/salaryHistory';
+
+export function LatestChangeCard({ change }: { change: SalaryChange }) {
+  const { t, formatDate, formatMoney, formatSignedPercent } = useLocalizer();
+  const { entry, previousEntry, changePercent } = change;
+  if (!previousEntry || changePercent === null) {
+    return <Notice tone="info" message={t('salary.history.singleEntry')} />;
+  }
+  return (
+    <HeroCard>
+      <Text color="on-brand-muted">{t('salary.history.latestChange')}</Text>
+      <Figure value={formatSignedPercent(changePercent, 1)} color="on-brand" />
+      <Text weight="semibold" color="on-brand">
+        {`${formatMoney(previousEntry.netKurus)} → ${formatMoney(entry.netKurus)}`}
+      </Text>
+      <Text variant="footnote" color="on-brand-muted">
+        {formatDate(entry.effectiveDate)}
+      </Text>
+    </HeroCard>
+  );
+}
