@@ -1,5 +1,4 @@
 import {
-  addDays,
   type DateRange,
   fromDayIndex,
   type IsoDate,
@@ -46,21 +45,22 @@ export function isAtWork(day: CalendarDay): boolean {
   return day.kind === 'work' || day.kind === 'workedHoliday';
 }
 
-function findAdjacentWorkDate(calendar: WorkCalendar, date: IsoDate, step: 1 | -1): IsoDate {
-  let dayIndex = toDayIndex(date) + step;
-  while (!isAtWork(calendar.getDay(dayIndex))) dayIndex += step;
-  return fromDayIndex(dayIndex);
+/** Returns the farthest of the consecutive days off next to `dayIndex` in the direction of `step`. */
+export function findRunEdge(calendar: WorkCalendar, dayIndex: number, step: 1 | -1): number {
+  let edgeIndex = dayIndex;
+  while (!isAtWork(calendar.getDay(edgeIndex + step))) edgeIndex += step;
+  return edgeIndex;
 }
 
 /** Returns the first day at work after `lastLeaveDate`. */
 export function getReturnDate(calendar: WorkCalendar, lastLeaveDate: IsoDate): IsoDate {
-  return findAdjacentWorkDate(calendar, lastLeaveDate, 1);
+  return fromDayIndex(findRunEdge(calendar, toDayIndex(lastLeaveDate), 1) + 1);
 }
 
 /** Extends `leaveRange` over the days off before and after it. */
 export function getDaysOffRange(calendar: WorkCalendar, leaveRange: DateRange): DateRange {
   return {
-    start: addDays(findAdjacentWorkDate(calendar, leaveRange.start, -1), 1),
-    end: addDays(getReturnDate(calendar, leaveRange.end), -1),
+    start: fromDayIndex(findRunEdge(calendar, toDayIndex(leaveRange.start), -1)),
+    end: fromDayIndex(findRunEdge(calendar, toDayIndex(leaveRange.end), 1)),
   };
 }
