@@ -1,4 +1,9 @@
-import type { DateRange, IsoDate } from '../../utils/isoDate';
+import {
+  areRangesOverlapping,
+  countDaysBetween,
+  type DateRange,
+  type IsoDate,
+} from '../../utils/isoDate';
 
 export const LEAVE_TYPES = ['annual', 'unpaid', 'sick', 'excuse', 'hourly'] as const;
 export type LeaveType = (typeof LEAVE_TYPES)[number];
@@ -14,6 +19,9 @@ export const EXCUSE_REASONS = [
   'other',
 ] as const;
 export type ExcuseReason = (typeof EXCUSE_REASONS)[number];
+
+/** The most calendar days that one record may span. */
+export const MAXIMUM_SPAN_DAYS = 730;
 
 export interface LeaveRecord extends DateRange {
   id: string;
@@ -41,4 +49,49 @@ export interface LeaveTracking {
 /** Whether `record` occupies its dates, so that the optimizer plans around them. */
 export function isBookingDates(record: LeaveRecord): boolean {
   return record.status !== 'cancelled' && record.type !== 'hourly';
+}
+
+export function countCalendarDays({ start, end }: DateRange): number {
+  return countDaysBetween(start, end) + 1;
+}
+
+/** Returns the status on `today`: planned leave becomes taken once its last day has passed. */
+export function getLeaveStatus(record: LeaveRecord, today: IsoDate): LeaveStatus {
+  return record.status === 'planned' && record.end < today ? 'taken' : record.status;
+}
+
+/** Whether `record` is of the kind that the annual leave balance deducts. */
+export function isActiveAnnualLeave({
+  type,
+  status,
+}: Pick<LeaveRecord, 'type' | 'status'>): boolean {
+  return type === 'annual' && status !== 'cancelled';
+}
+
+/** Returns the first annual leave, other than the record `id`, that shares a date with the range. */
+export function findOverlappingAnnualLeave(
+  records: readonly LeaveRecord[],
+  leave: Pick<LeaveRecord, 'id' | 'start' | 'end'>,
+): LeaveRecord | undefined {
+  return records.find(
+    (record) =>
+      record.id !== leave.id && isActiveAnnualLeave(record) && areRangesOverlapping(record, leave),
+  );
+}
+
+function compareStartDates(first: DateRange, second: DateRange): number {
+  if (first.start === second.start) return 0;
+  return first.start < second.start ? -1 : 1;
+}
+
+/** Splits `records` at `today`, each group with the nearest first. Leave in progress is upcoming. */
+export function groupLeaveRecords(
+  records: readonly LeaveRecord[],
+  today: IsoDate,
+): Record<'upcoming' | 'past', LeaveRecord[]> {
+  const sortedRecords = [...records].sort(compareStartDates);
+  return {
+    upcoming: sortedRecords.filter(({ end }) => end >= today),
+    past: sortedRecords.filter(({ end }) => end < today).reverse(),
+  };
 }

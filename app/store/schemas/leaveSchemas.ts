@@ -1,10 +1,12 @@
 import { z } from 'zod';
 import {
+  countCalendarDays,
   EXCUSE_REASONS,
   LEAVE_STATUSES,
   LEAVE_TYPES,
   type LeaveRecord,
   type LeaveTracking,
+  MAXIMUM_SPAN_DAYS,
 } from '../../domain/leave/leaveRecord';
 import type { SavedCalendarEvent } from '../../domain/leave/savedCalendarEvent';
 import { LIMITS } from '../../domain/limits';
@@ -23,12 +25,15 @@ export const leaveRecordSchema = z
     ...dateRangeShape,
     hours: z.number().positive().nullable(),
     excuseReason: z.enum(EXCUSE_REASONS).nullable(),
-    days: z.number().positive(),
+    days: z.number().positive().max(MAXIMUM_SPAN_DAYS),
     status: z.enum(LEAVE_STATUSES),
     note: z.string().max(LIMITS.noteLength).nullable(),
     createdAt: instantSchema,
   })
-  .refine(isOrderedRange, { path: ['end'] }) satisfies z.ZodType<LeaveRecord>;
+  .refine(isOrderedRange, { path: ['end'] })
+  .refine((record) => countCalendarDays(record) <= MAXIMUM_SPAN_DAYS, {
+    path: ['end'],
+  }) satisfies z.ZodType<LeaveRecord>;
 
 export const leaveTrackingSchema = z.object({
   enteredOn: isoDateSchema.nullable(),
@@ -38,4 +43,5 @@ export const leaveTrackingSchema = z.object({
 export const savedCalendarEventSchema = z.object({
   ...dateRangeShape,
   eventId: z.string(),
+  recordId: idSchema.optional(),
 }) satisfies z.ZodType<SavedCalendarEvent>;

@@ -1,0 +1,123 @@
+import { HOURS_PER_WORKING_DAY } from '../../data/leaveLaw';
+import { type DateRange, getYear, type IsoDate } from '../../utils/isoDate';
+import { hasHolidayTable } from '../calendar/holidays';
+import type { WorkCalendar } from '../calendar/workCalendar';
+import { calculateLeaveDays } from './leaveDays';
+import {
+  countCalendarDays,
+  findOverlappingAnnualLeave,
+  isActiveAnnualLeave,
+  type LeaveRecord,
+  type LeaveStatus,
+  MAXIMUM_SPAN_DAYS,
+} from './leaveRecord';
+
+export const HOURS_RANGE = { minimum: 0.25, maximum: 75 };
+const HALF_DAY = 0.5;
+
+type LeaveSpan = Pick<LeaveRecord, 'type' | 'start' | 'end'>;
+
+/** The fields of a record that decide its day count and whether it can be saved. */
+export interface LeaveDraft extends LeaveSpan, Pick<LeaveRecord, 'id' | 'status' | 'hours'> {
+  isHalfDay: boolean;
+}
+
+export type DraftProblem =
+  | { cause: 'outsideHolidayTable'; field: keyof DateRange }
+  | { cause: 'endBeforeStart' | 'tooLong' | 'noWorkingDay'; field: 'end' }
+  | { cause: 'overlap'; field: 'end'; otherRecord: LeaveRecord };
+
+export type DraftResult = { days: number; problem?: never } | { problem: DraftProblem };
+
+/** Sick leave counts calendar days; the other types count working days. */
+function countWholeDays(calendar: WorkCalendar, span: LeaveSpan): number {
+  return span.type === 'sick'
+    ? countCalendarDays(span)
+    : calculateLeaveDays(calendar, span.start, span.end);
+}
+
+/** Only a single date that costs a whole day can be halved. */
+export function canBeHalfDay(calendar: WorkCalendar, span: LeaveSpan): boolean {
+  return span.type !== 'hourly' && span.start === span.end && countWholeDays(calendar, span) === 1;
+}
+
+/** Whether the user works the other half of the date, unlike with leave on an eve. */
+export function isHalfDayLeave(
+  calendar: WorkCalendar,
+  leave: LeaveSpan & { days: number },
+): boolean {
+  return leave.days === HALF_DAY && canBeHalfDay(calendar, leave);
+}
+
+/** Counts the days of `draft` with the current schedule. */
+export function countDraftDays(
+  calendar: WorkCalendar,
+  draft: Omit<LeaveDraft, 'id' | 'status'>,
+): number {
+  if (draft.type === 'hourly') return (draft.hours ?? 0) / HOURS_PER_WORKING_DAY;
+  return draft.isHalfDay && canBeHalfDay(calendar, draft)
+    ? HALF_DAY
+    : countWholeDays(calendar, draft);
+}
+
+function hasSameLength(calendar: WorkCalendar, draft: LeaveDraft, record: LeaveRecord): boolean {
+  return (
+    draft.type === record.type &&
+    draft.start === record.start &&
+    draft.end === record.end &&
+    draft.hours === record.hours &&
+    draft.isHalfDay === isHalfDayLeave(calendar, record)
+  );
+}
+
+function findRangeProblem(range: DateRange): DraftProblem | null {
+  for (const field of ['start', 'end'] as const) {
+    if (!hasHolidayTable(getYear(range[field]))) return { cause: 'outsideHolidayTable', field };
+  }
+  if (range.end < range.start) return { cause: 'endBeforeStart', field: 'end' };
+  if (countCalendarDays(range) > MAXIMUM_SPAN_DAYS) return { cause: 'tooLong', field: 'end' };
+  return null;
+}
+
+/**
+ * Returns the days that `draft` stores, or why it cannot be saved. When `records` holds the draft's
+ * record with the same type and range, its stored count is kept.
+ */
+export function evaluateLeaveDraft(
+  calendar: WorkCalendar,
+  records: readonly LeaveRecord[],
+  draft: LeaveDraft,
+): DraftResult {
+  const savedRecord = records.find(({ id }) => id === draft.id);
+  const keptDays =
+    savedRecord && hasSameLength(calendar, draft, savedRecord) ? savedRecord.days : null;
+
+  const rangeProblem = keptDays === null ? findRangeProblem(draft) : null;
+  if (rangeProblem) return { problem: rangeProblem };
+
+  const days = keptDays ?? countDraftDays(calendar, draft);
+  if (days === 0 && draft.type !== 'hourly')
+    return { problem: { cause: 'noWorkingDay', field: 'end' } };
+
+  const otherRecord = isActiveAnnualLeave(draft) && findOverlappingAnnualLeave(records, draft);
+  return otherRecord ? { problem: { cause: 'overlap', field: 'end', otherRecord } } : { days };
+}
+
+/** Leave that has ended cannot be planned, and leave that has not begun cannot be taken. */
+export function listSelectableStatuses(
+  { start, end }: DateRange,
+  today: IsoDate,
+): [LeaveStatus, ...LeaveStatus[]] {
+  if (end < today) return ['taken', 'cancelled'];
+  return start > today ? ['planned', 'cancelled'] : ['planned', 'taken', 'cancelled'];
+}
+
+/** Returns `status` when it is selectable for `range`, otherwise the status that the dates imply. */
+export function resolveDraftStatus(
+  status: LeaveStatus,
+  range: DateRange,
+  today: IsoDate,
+): LeaveStatus {
+  const statuses = listSelectableStatuses(range, today);
+  return statuses.includes(status) ? status : statuses[0];
+}

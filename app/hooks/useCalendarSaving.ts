@@ -1,0 +1,54 @@
+import { useMemo, useState } from 'react';
+import { useLocalizer } from '../context/LocalizerContext';
+import { useUserData } from '../context/StoreContext';
+import { findOpportunityRecord, toLeaveFields } from '../domain/leave/opportunityRecords';
+import type { EventLeave } from '../domain/leave/savedCalendarEvent';
+import type { Opportunity } from '../domain/optimizer/opportunity';
+import type { CalendarFailure } from '../store/leaveEventWriter';
+import { useLeaveEvents } from './useLeaveEvents';
+import { useToast } from './useToast';
+import { useWorkCalendar } from './useWorkCalendar';
+
+export interface CalendarSaving {
+  isSaved: boolean;
+  failure: CalendarFailure | null;
+  /** Saves one event per leave and shows the success toast. Saving again rewrites the same events. */
+  saveToCalendar(): Promise<void>;
+}
+
+/** `getLatestLeaves` runs at the tap, for a caller whose `leaves` may have changed since the render. */
+export function useLeaveCalendarSaving(
+  leaves: readonly EventLeave[],
+  getLatestLeaves = () => leaves,
+): CalendarSaving {
+  const { t } = useLocalizer();
+  const showToast = useToast();
+  const { hasEvent, saveEvent } = useLeaveEvents();
+  const [failure, setFailure] = useState<CalendarFailure | null>(null);
+
+  async function saveToCalendar() {
+    const latestLeaves = getLatestLeaves();
+    for (const leave of latestLeaves) {
+      const saveFailure = await saveEvent(leave);
+      if (saveFailure) return setFailure(saveFailure);
+    }
+    setFailure(null);
+    showToast({ message: t('calendarEvents.saved', { count: latestLeaves.length }) });
+  }
+
+  return { isSaved: leaves.length > 0 && leaves.every(hasEvent), failure, saveToCalendar };
+}
+
+export function useCalendarSaving(opportunities: readonly Opportunity[]): CalendarSaving {
+  const calendar = useWorkCalendar();
+  const records = useUserData(({ leaveRecords }) => leaveRecords);
+  const leaves = useMemo(
+    () =>
+      opportunities.map(
+        (opportunity) =>
+          findOpportunityRecord(calendar, records, opportunity) ?? toLeaveFields(opportunity),
+      ),
+    [calendar, records, opportunities],
+  );
+  return useLeaveCalendarSaving(leaves);
+}

@@ -1,0 +1,41 @@
+import type {
+  AllDayEvent,
+  DeviceCalendar,
+  SaveEventResult,
+} from '../app/services/calendar/DeviceCalendar';
+import type { DevControl } from './devControl';
+
+const STATES = ['granted', 'denied', 'noWritableCalendar', 'failing'] as const;
+
+/** Keeps events in memory. */
+export class FakeCalendar implements DeviceCalendar {
+  state: (typeof STATES)[number] = 'granted';
+  /** By event id. Deleting an entry simulates the user deleting the event. */
+  readonly events = new Map<string, AllDayEvent>();
+  private createdCount = 0;
+
+  readonly controls: DevControl[] = [
+    {
+      name: 'calendar',
+      options: STATES,
+      apply: (option) => {
+        this.state = STATES.find((state) => state === option) ?? 'granted';
+      },
+    },
+  ];
+
+  async saveEvent(event: AllDayEvent, eventId?: string): Promise<SaveEventResult> {
+    if (this.state === 'failing') throw new Error('FakeCalendar.saveEvent: state is "failing".');
+    if (this.state !== 'granted') return { status: this.state };
+    const savedId = eventId && this.events.has(eventId) ? eventId : `event-${++this.createdCount}`;
+    this.events.set(savedId, event);
+    return { status: 'saved', eventId: savedId };
+  }
+
+  async deleteEvent(eventId: string): Promise<'deleted' | 'denied'> {
+    if (this.state === 'failing') throw new Error('FakeCalendar.deleteEvent: state is "failing".');
+    if (this.state === 'denied') return 'denied';
+    this.events.delete(eventId);
+    return 'deleted';
+  }
+}
