@@ -3,6 +3,7 @@ import { INITIAL_USER_DATA, type UserData } from '../domain/userData';
 import type { KeyValueStorage } from '../services/storage/KeyValueStorage';
 import { createTaskQueue } from '../utils/taskQueue';
 import {
+  DEVICE_DATA_FIELDS,
   type DeviceData,
   getDeviceDataKey,
   INITIAL_DEVICE_DATA,
@@ -30,6 +31,8 @@ export interface AppState {
     field: Field,
     update: (value: DeviceData[Field]) => DeviceData[Field],
   ): Promise<boolean>;
+  /** Resets the user's data and the device data. The purchase stays. */
+  deleteAllData(): Promise<boolean>;
 }
 
 export type AppStore = StoreApi<AppState>;
@@ -39,9 +42,29 @@ export function createAppStore(storage: KeyValueStorage): AppStore {
 
   return createStore<AppState>((set, get) => {
     async function commitUserData(userData: UserData): Promise<boolean> {
-      const reason = await saveUserData(storage, userData);
-      set(reason ? { saveFailure: { reason } } : { userData, loadStatus: 'ready' });
-      return reason === null;
+      const reason = await saveUserData(storage, userData, get().userData);
+      if (reason) {
+        set({ saveFailure: { reason } });
+        return false;
+      }
+      // A failed load can have missed the device data too, which includes the purchase.
+      if (get().loadStatus !== 'ready') set({ deviceData: await loadDeviceData(storage) });
+      set({ userData, loadStatus: 'ready' });
+      return true;
+    }
+
+    async function commitDeviceData<Field extends keyof DeviceData>(
+      field: Field,
+      value: DeviceData[Field],
+    ): Promise<boolean> {
+      set({ deviceData: { ...get().deviceData, [field]: value } });
+      try {
+        await storage.setItem(getDeviceDataKey(field), JSON.stringify(value));
+        return true;
+      } catch {
+        set({ saveFailure: { reason: 'writeRejected' } });
+        return false;
+      }
     }
 
     return {
@@ -52,16 +75,12 @@ export function createAppStore(storage: KeyValueStorage): AppStore {
 
       load: () =>
         enqueue(async () => {
-          try {
-            const [result, deviceData] = await Promise.all([
-              loadUserData(storage),
-              loadDeviceData(storage),
-            ]);
-            if ('failure' in result) set({ deviceData, loadStatus: result.failure });
-            else set({ deviceData, userData: result.userData, loadStatus: 'ready' });
-          } catch {
-            set({ loadStatus: 'readRejected' });
-          }
+          const [result, deviceData] = await Promise.all([
+            loadUserData(storage),
+            loadDeviceData(storage),
+          ]);
+          if ('failure' in result) set({ deviceData, loadStatus: result.failure });
+          else set({ deviceData, userData: result.userData, loadStatus: 'ready' });
         }),
 
       updateUserData: (update) =>
@@ -75,16 +94,17 @@ export function createAppStore(storage: KeyValueStorage): AppStore {
       replaceUserData: (userData) => enqueue(() => commitUserData(userData)),
 
       updateDeviceData: (field, update) =>
+        enqueue(() => commitDeviceData(field, update(get().deviceData[field]))),
+
+      deleteAllData: () =>
         enqueue(async () => {
-          const value = update(get().deviceData[field]);
-          set({ deviceData: { ...get().deviceData, [field]: value } });
-          try {
-            await storage.setItem(getDeviceDataKey(field), JSON.stringify(value));
-            return true;
-          } catch {
-            set({ saveFailure: { reason: 'writeRejected' } });
-            return false;
-          }
+          if (!(await commitUserData(INITIAL_USER_DATA))) return false;
+          const results = await Promise.all(
+            DEVICE_DATA_FIELDS.filter((field) => field !== 'entitlement').map((field) =>
+              commitDeviceData(field, INITIAL_DEVICE_DATA[field]),
+            ),
+          );
+          return results.every(Boolean);
         }),
     };
   });

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import type { KeyValueStorage } from '../services/storage/KeyValueStorage';
+import { parseJson } from './parseJson';
 import { savedCalendarEventSchema } from './schemas/leaveSchemas';
 import { entitlementSchema } from './schemas/premiumSchemas';
 import { rateSnapshotSchema } from './schemas/salarySchemas';
@@ -18,29 +19,20 @@ const deviceDataSchema = z.object({
 
 export type DeviceData = z.infer<typeof deviceDataSchema>;
 
+export const DEVICE_DATA_FIELDS = deviceDataSchema.keyof().options;
+
 export const INITIAL_DEVICE_DATA: DeviceData = deviceDataSchema.parse({});
 
 export function getDeviceDataKey(field: keyof DeviceData): string {
   return `arife.${field}`;
 }
 
-function parseJsonOrNull(text: string | null): unknown {
-  try {
-    return text === null ? null : JSON.parse(text);
-  } catch {
-    return null;
-  }
-}
-
-/** Rejects when `storage` rejects a read. */
 export async function loadDeviceData(storage: KeyValueStorage): Promise<DeviceData> {
   const entries = await Promise.all(
-    deviceDataSchema
-      .keyof()
-      .options.map(async (field) => [
-        field,
-        parseJsonOrNull(await storage.getItem(getDeviceDataKey(field))),
-      ]),
+    DEVICE_DATA_FIELDS.map(async (field) => {
+      const text = await storage.getItem(getDeviceDataKey(field)).catch(() => null);
+      return [field, text === null ? null : parseJson(text)];
+    }),
   );
   return deviceDataSchema.parse(Object.fromEntries(entries));
 }

@@ -1,5 +1,4 @@
 import { z } from 'zod';
-import { LIMITS } from '../../domain/limits';
 import type { UserData } from '../../domain/userData';
 import { leaveRecordSchema, leaveTrackingSchema } from './leaveSchemas';
 import { optimizerSettingsSchema } from './optimizerSchemas';
@@ -8,18 +7,18 @@ import { employerPolicySchema, preferencesSchema, profileSchema } from './profil
 import { salaryEntrySchema, spendWeightsSchema } from './salarySchemas';
 import { instantSchema, isoDateSchema } from './valueSchemas';
 
-/** The one schema of the user's data, for storage and for backup files. */
+/** The one schema of the user's data. `parseUserData` adds the list limits and unique identifiers. */
 export const userDataSchema = z.object({
   createdAt: instantSchema.nullable(),
   profile: profileSchema,
   preferences: preferencesSchema,
   employerPolicy: employerPolicySchema,
-  companyDaysOff: z.array(isoDateSchema).max(LIMITS.markedDateCount),
-  blockedDates: z.array(isoDateSchema).max(LIMITS.markedDateCount),
+  companyDaysOff: z.array(isoDateSchema),
+  blockedDates: z.array(isoDateSchema),
   optimizerSettings: optimizerSettingsSchema,
   leaveTracking: leaveTrackingSchema,
-  leaveRecords: z.array(leaveRecordSchema).max(LIMITS.leaveRecordCount),
-  salaryEntries: z.array(salaryEntrySchema).max(LIMITS.salaryEntryCount),
-  paymentReminders: z.array(paymentReminderSchema).max(LIMITS.paymentReminderCount),
+  leaveRecords: z.array(leaveRecordSchema),
+  salaryEntries: z.array(salaryEntrySchema),
+  paymentReminders: z.array(paymentReminderSchema),
   spendWeights: spendWeightsSchema,
 }) satisfies z.ZodType<UserData>;
