@@ -1,4 +1,5 @@
 import type { FileSharer, SharedFile } from '../../app/services/sharing/FileSharer';
+import { toSafeFileName } from '../../app/services/sharing/safeFileName';
 import type { DevControl } from '../devControl';
 
 /** Downloads the file in place of a share sheet. */
@@ -15,6 +16,9 @@ export class BrowserFileSharer implements FileSharer {
 
   async shareFile({ uri, fileName }: SharedFile) {
     if (this.isFailing) throw new Error(`Sharing "${fileName}" is set to fail.`);
-    Object.assign(document.createElement('a'), { href: uri, download: fileName }).click();
+    Object.assign(document.createElement('a'), {
+      href: uri,
+      download: toSafeFileName(fileName),
+    }).click();
   }
 }
