@@ -1,4 +1,43 @@
 import type { Translation } from '../translationTypes';
 import type { onboarding as source } from '../tr/onboarding';
 
-export const onboarding: Translation<typeof source> = {};
+export const onboarding: Translation<typeof source> = {
+  welcome: {
+    breaks: {
+      title: 'Longer breaks, less leave',
+      description: 'Join up holidays, eves and weekends.',
+    },
+    salary: {
+      title: 'What your salary is worth',
+      description: 'Follow your payday, payments and purchasing power.',
+    },
+    privacy: {
+      title: 'Your data stays on your phone',
+      description: 'No account, no ads, no tracking.',
+    },
+    start: 'Get started',
+  },
+  progress: 'Step %{step} of %{total}',
+  skip: 'Skip',
+  next: 'Continue',
+  finish: 'Finish',
+  steps: {
+    schedule: {
+      title: 'Which days do you work?',
+      description: 'Saturday matters: it changes how much leave every break costs.',
+    },
+    dates: {
+      title: 'When did you start your job?',
+      description: 'Your annual leave depends on your years of service and your age.',
+    },
+    payday: {
+      title: 'When is your payday?',
+      description: 'Home counts down the days until your salary arrives.',
+    },
+    salary: {
+      title: 'What is your net salary?',
+      description: 'See what it buys in dollars, euros and gold. The amount stays on your phone.',
+    },
+  },
+  editLater: 'You can change all your answers later in Settings.',
+};

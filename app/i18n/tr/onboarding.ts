@@ -1,1 +1,40 @@
-export const onboarding = {} as const;
+export const onboarding = {
+  welcome: {
+    breaks: {
+      title: 'Az izinle uzun tatil',
+      description: 'Bayramları, arifeleri ve hafta sonlarını birleştir.',
+    },
+    salary: {
+      title: 'Maaşının gerçek değeri',
+      description: 'Maaş gününü, ödemelerini ve alım gücünü izle.',
+    },
+    privacy: {
+      title: 'Verilerin telefonunda kalır',
+      description: 'Hesap, reklam ya da takip yok.',
+    },
+    start: 'Başla',
+  },
+  progress: 'Adım %{step} / %{total}',
+  skip: 'Atla',
+  next: 'Devam',
+  finish: 'Bitir',
+  steps: {
+    schedule: {
+      title: 'Hangi günler çalışıyorsun?',
+      description: 'Cumartesi önemli: her tatilin kaç gün izin tuttuğunu değiştirir.',
+    },
+    dates: {
+      title: 'Ne zaman işe girdin?',
+      description: 'Yıllık izin hakkını kıdemine ve yaşına göre hesaplarız.',
+    },
+    payday: {
+      title: 'Maaş günün ne zaman?',
+      description: 'Maaşına kaç gün kaldığını ana sayfada görürsün.',
+    },
+    salary: {
+      title: 'Net maaşın ne kadar?',
+      description: 'Dolar, euro ve altın karşılığını gösteririz. Tutar telefonunda kalır.',
+    },
+  },
+  editLater: 'Tüm yanıtlarını sonra Ayarlar’dan değiştirebilirsin.',
+} as const;

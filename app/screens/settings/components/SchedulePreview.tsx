@@ -1,0 +1,69 @@
+import { View } from 'react-native';
+import { Card } from '../../../components/Card';
+import { Text } from '../../../components/Text';
+import { useLocalizer } from '../../../context/LocalizerContext';
+import { useToday } from '../../../context/TodayContext';
+import { DAYS_PER_WEEK, getScheduledWorkload } from '../../../domain/calendar/schedulePresets';
+import { WEEKDAYS, type WorkSchedule } from '../../../domain/calendar/workSchedule';
+import {
+  addDays,
+  getDay,
+  getWeekdayIndex,
+  getYear,
+  listDates,
+  toDayIndex,
+} from '../../../utils/isoDate';
+import { GridCell } from './GridCell';
+import { WorkloadTile } from './WorkloadTile';
+
+const WEEK_COUNT = 4;
+
+/** Shows `schedule` on the real dates of this week and the following ones. */
+export function SchedulePreview({ schedule }: { schedule: WorkSchedule }) {
+  const { t, formatDate, formatDateRange, getWeekdayName } = useLocalizer();
+  const today = useToday();
+  const start = addDays(today, -getWeekdayIndex(toDayIndex(today)));
+  const range = { start, end: addDays(start, WEEK_COUNT * DAYS_PER_WEEK - 1) };
+  const dateOptions = { currentYear: getYear(today), showsWeekday: true };
+
+  return (
+    <Card title={t('settings.schedule.previewTitle')}>
+      <Text variant="footnote" color="muted">
+        {formatDateRange(range, dateOptions)}
+      </Text>
+      <View className="-mx-1 flex-row flex-wrap py-2">
+        {WEEKDAYS.map((weekday, weekdayIndex) => (
+          <GridCell key={weekday} columnCount={DAYS_PER_WEEK}>
+            <Text
+              aria-hidden
+              variant="caption"
+              color="muted"
+              maxFontSizeMultiplier={1.2}
+              className="pb-1 text-center"
+            >
+              {getWeekdayName(weekdayIndex, 'short')}
+            </Text>
+          </GridCell>
+        ))}
+        {listDates(range).map((date) => {
+          const workload = getScheduledWorkload(schedule, date);
+          const label = `${formatDate(date, dateOptions)}: ${t(`settings.schedule.workloads.${workload}`)}`;
+          return (
+            <GridCell key={date} columnCount={DAYS_PER_WEEK}>
+              <View accessible role="img" aria-label={label}>
+                <WorkloadTile
+                  dayNumber={getDay(date)}
+                  workload={workload}
+                  isToday={date === today}
+                />
+              </View>
+            </GridCell>
+          );
+        })}
+      </View>
+      <Text variant="caption" color="muted">
+        {t('settings.schedule.previewNote')}
+      </Text>
+    </Card>
+  );
+}
