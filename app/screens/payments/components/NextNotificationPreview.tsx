@@ -1,0 +1,51 @@
+import { useMemo } from 'react';
+import { type Control, useWatch } from 'react-hook-form';
+import { Notice } from '../../../components/Notice';
+import { useLocalizer } from '../../../context/LocalizerContext';
+import { useServices } from '../../../context/ServicesContext';
+import { useToday } from '../../../context/TodayContext';
+import { getNextNotification } from '../../../domain/payments/notificationPlan';
+import type { PaymentReminder } from '../../../domain/payments/paymentReminder';
+import { getYear } from '../../../utils/isoDate';
+import {
+  applyFormValues,
+  createTimingSchema,
+  type ReminderFormInput,
+  type ReminderFormOutput,
+} from '../reminderFormSchema';
+
+interface NextNotificationPreviewProps {
+  /** The reminder that the form's values apply to. */
+  reminder: PaymentReminder;
+  control: Control<ReminderFormInput, unknown, ReminderFormOutput>;
+}
+
+/** Shows when the reminder would next fire, as the user types. */
+export function NextNotificationPreview({ reminder, control }: NextNotificationPreviewProps) {
+  const localizer = useLocalizer();
+  const { t, formatDate } = localizer;
+  const { clock } = useServices();
+  const dateOptions = { currentYear: getYear(useToday()), showsWeekday: true };
+  const timingSchema = useMemo(() => createTimingSchema(localizer), [localizer]);
+  const timing = timingSchema.safeParse(useWatch({ control })).data;
+
+  if (!reminder.isActive)
+    return <Notice tone="warning" icon="pause-circle" message={t('payments.form.previewPaused')} />;
+  if (!timing) return null;
+
+  const notification = getNextNotification(applyFormValues(reminder, timing), clock.getNow());
+  if (!notification?.payment)
+    return <Notice tone="warning" message={t('payments.form.previewEnded')} />;
+  return (
+    <Notice
+      tone="info"
+      icon="notifications"
+      title={t('payments.form.nextNotification', {
+        date: formatDate(notification.date, dateOptions),
+      })}
+      message={t('payments.form.previewDueDate', {
+        date: formatDate(notification.payment.dueDate, dateOptions),
+      })}
+    />
+  );
+}
