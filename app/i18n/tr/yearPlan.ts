@@ -1,1 +1,47 @@
-export const yearPlan = {} as const;
+export const yearPlan = {
+  strategy: 'Plan türü',
+  strategies: {
+    holidayBridges: 'Bayram köprüleri',
+    mostDaysOff: 'En çok gün',
+    longBreaks: 'Uzun tatiller',
+  },
+  strategyHints: {
+    holidayBridges: 'Her tatil, iş gününe denk gelen bir bayramı içerir.',
+    mostDaysOff: 'Bayram olsun olmasın, toplamda en çok tatil gününü verir.',
+    longBreaks: 'Her tatil en az 9 gün sürer.',
+  },
+  tenDayLeave: 'Bir iznim en az 10 gün olsun',
+  tenDayLeaveHint: 'İş Kanunu md. 56 böyle ister',
+  summary: '%{count} tatil · en uzunu %{longestDays} gün',
+  share: 'Planı görsel olarak paylaş',
+  plannedAround: 'Bu plan, İzinlerim’de kayıtlı yaklaşan izinlerine ek olarak hesaplandı.',
+  overBalance: 'Bu plan kalan iznini %{count} gün aşıyor.',
+  overview: '%{year} takvimi. Tatil olan aylar: %{months}',
+  restInBreak: 'Tatile dahil',
+  breaks: 'Tatillerin',
+  dayUnit: 'gün',
+  breakSummary: '%{name} · %{count} gün izin',
+  addAll: 'Tümünü İzinlerime ekle',
+  exclude: 'Plandan çıkar: %{dates}',
+  excludedToast: 'Plandan çıkarıldı: %{dates}',
+  exclusionLimit: 'En fazla %{count} tatil çıkarabilirsin. Önce birkaçını geri getir.',
+  excluded: 'Plandan çıkardığın izin tarihleri',
+  restore: 'Geri getir: %{dates}',
+  leftover: {
+    title: '%{count} gün iznin artıyor',
+    message: 'Bu kurallarla tatilini daha fazla uzatmıyor. Sonraya saklayabilirsin.',
+  },
+  tryMostDaysOff: 'En çok gün planını dene',
+  noPlan: {
+    title: 'Uyan bir plan yok',
+    tenDayMessage:
+      'Bu plana tek parça 10 günlük izin sığmıyor. İzin gününü artır ya da bu şartı kaldır.',
+    message: 'Yılın kalanında bu izne uyan bir tatil yok. İzin gününü artırmayı dene.',
+    dropTenDayLeave: '10 gün şartını kaldır',
+  },
+  added: {
+    title: 'Planın hazır',
+    message: '%{count} tatil İzinlerim’de kayıtlı. Dilekçelerini oradan hazırlayabilirsin.',
+    planAgain: 'Yeni plan yap',
+  },
+} as const;

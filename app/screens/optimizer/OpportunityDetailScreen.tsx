@@ -1,0 +1,55 @@
+import { useMemo } from 'react';
+import { CalendarNotice } from '../../components/CalendarNotice';
+import { QuickActions } from '../../components/QuickActions';
+import { Screen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { useLocalizer } from '../../context/LocalizerContext';
+import { getReturnDate } from '../../domain/leave/leaveDays';
+import { useWorkCalendar } from '../../hooks/useWorkCalendar';
+import type { ScreenProps } from '../../routes';
+import { getBreakName } from './breakText';
+import { AddToLeaveFooter } from './components/detail/AddToLeaveFooter';
+import { OpportunityCalendar } from './components/detail/OpportunityCalendar';
+import { OpportunityDates } from './components/detail/OpportunityDates';
+import { OpportunityHero } from './components/detail/OpportunityHero';
+import { useCalendarAction } from './hooks/useCalendarAction';
+
+export function OpportunityDetailScreen({ navigation, route }: ScreenProps<'OpportunityDetail'>) {
+  const { opportunity } = route.params;
+  const localizer = useLocalizer();
+  const calendar = useWorkCalendar();
+  const opportunities = useMemo(() => [opportunity], [opportunity]);
+  const [calendarAction, calendarSaving] = useCalendarAction(opportunities);
+  const { t } = localizer;
+  const { leaveRange } = opportunity;
+  const returnDate = getReturnDate(calendar, leaveRange.end);
+
+  return (
+    <Screen
+      header={<ScreenHeader title={getBreakName(localizer, opportunity)} />}
+      footer={<AddToLeaveFooter opportunities={opportunities} />}
+    >
+      <OpportunityHero opportunity={opportunity} />
+      <OpportunityCalendar calendar={calendar} opportunity={opportunity} returnDate={returnDate} />
+      <OpportunityDates calendar={calendar} leaveRange={leaveRange} returnDate={returnDate} />
+      <CalendarNotice saving={calendarSaving} />
+      <QuickActions
+        actions={[
+          { ...calendarAction, accent: 'green' },
+          {
+            label: t('optimizer.detail.makeLetter'),
+            icon: 'document-text-outline',
+            accent: 'violet',
+            onPress: () => navigation.navigate('LetterPreview', { leaveRange }),
+          },
+          {
+            label: t('optimizer.detail.shareImage'),
+            icon: 'image-outline',
+            accent: 'amber',
+            onPress: () => navigation.navigate('StoryImage', { opportunities }),
+          },
+        ]}
+      />
+    </Screen>
+  );
+}

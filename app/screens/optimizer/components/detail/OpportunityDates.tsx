@@ -1,0 +1,68 @@
+import { Notice } from '../../../../components/Notice';
+import { RowGroup } from '../../../../components/RowGroup';
+import { ValueRow } from '../../../../components/ValueRow';
+import { useLocalizer } from '../../../../context/LocalizerContext';
+import { useToday } from '../../../../context/TodayContext';
+import type { WorkCalendar } from '../../../../domain/calendar/workCalendar';
+import { categorizeDays, groupIntoSegments } from '../../../../domain/optimizer/dayCategory';
+import { getRequestDeadline } from '../../../../domain/optimizer/opportunity';
+import { type DateRange, getYear, type IsoDate, toDayIndex } from '../../../../utils/isoDate';
+
+/** With more segments, the first and last leave date are easier to read than the list. */
+const MAXIMUM_SEGMENT_COUNT = 3;
+
+interface OpportunityDatesProps {
+  calendar: WorkCalendar;
+  leaveRange: DateRange;
+  returnDate: IsoDate;
+}
+
+export function OpportunityDates({ calendar, leaveRange, returnDate }: OpportunityDatesProps) {
+  const { t, formatDate, formatDateRange } = useLocalizer();
+  const today = useToday();
+  const currentYear = getYear(today);
+  const deadline = getRequestDeadline(leaveRange.start);
+  const deadlineText = formatDate(deadline, { currentYear });
+  const hasDeadlinePassed = deadline < today;
+
+  function formatLeaveDates() {
+    const segments = groupIntoSegments(categorizeDays(calendar, leaveRange, leaveRange)).filter(
+      ({ category }) => category === 'leave' || category === 'halfLeave',
+    );
+    if (segments.length > MAXIMUM_SEGMENT_COUNT)
+      return formatDateRange(leaveRange, { currentYear });
+    return segments
+      .map((segment) => {
+        const dates = formatDateRange(segment, { currentYear });
+        return segment.category === 'halfLeave' ? t('optimizer.detail.halfDay', { dates }) : dates;
+      })
+      .join(', ');
+  }
+
+  return (
+    <>
+      <RowGroup>
+        <ValueRow label={t('optimizer.detail.leaveDates')} value={formatLeaveDates()} />
+        <ValueRow
+          label={t('optimizer.days.returnDay')}
+          value={formatDate(returnDate, { currentYear, showsWeekday: true })}
+        />
+        <ValueRow
+          label={t('optimizer.detail.requestDeadline')}
+          value={
+            hasDeadlinePassed
+              ? t('optimizer.detail.deadlinePassed', { date: deadlineText })
+              : deadlineText
+          }
+          color={hasDeadlinePassed ? 'amber-strong' : 'foreground'}
+        />
+      </RowGroup>
+      {hasDeadlinePassed && (
+        <Notice tone="warning" icon="time" message={t('optimizer.detail.deadlinePassedMessage')} />
+      )}
+      {calendar.getDay(toDayIndex(returnDate)).isBooked && (
+        <Notice tone="info" message={t('optimizer.detail.returnDateBooked')} />
+      )}
+    </>
+  );
+}

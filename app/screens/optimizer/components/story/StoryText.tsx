@@ -1,0 +1,21 @@
+import { Text, type TextProps } from '../../../../components/Text';
+import { toPoints } from './storyLayout';
+
+interface StoryTextProps extends TextProps {
+  /** The font size in grid units. */
+  size: number;
+  leading?: number;
+}
+
+/** Ignores the system's font scale. */
+export function StoryText({ size, leading = 1.3, ...props }: StoryTextProps) {
+  return (
+    <Text
+      color="on-brand"
+      allowFontScaling={false}
+      numberOfLines={1}
+      style={{ fontSize: toPoints(size), lineHeight: toPoints(size * leading) }}
+      {...props}
+    />
+  );
+}
