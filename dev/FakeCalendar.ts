@@ -1,3 +1,4 @@
+import type { SavedCalendarEvent } from '../app/domain/leave/savedCalendarEvent';
 import type {
   AllDayEvent,
   DeviceCalendar,
@@ -24,15 +25,18 @@ export class FakeCalendar implements DeviceCalendar {
     },
   ];
 
-  async saveEvent(event: AllDayEvent, eventId?: string): Promise<SaveEventResult> {
+  async saveEvent(event: AllDayEvent, savedEvent?: SavedCalendarEvent): Promise<SaveEventResult> {
     if (this.state === 'failing') throw new Error('FakeCalendar.saveEvent: state is "failing".');
     if (this.state !== 'granted') return { status: this.state };
-    const savedId = eventId && this.events.has(eventId) ? eventId : `event-${++this.createdCount}`;
-    this.events.set(savedId, event);
-    return { status: 'saved', eventId: savedId };
+    const eventId =
+      savedEvent && this.events.has(savedEvent.eventId)
+        ? savedEvent.eventId
+        : `event-${++this.createdCount}`;
+    this.events.set(eventId, event);
+    return { status: 'saved', eventId };
   }
 
-  async deleteEvent(eventId: string): Promise<'deleted' | 'denied'> {
+  async deleteEvent({ eventId }: SavedCalendarEvent): Promise<'deleted' | 'denied'> {
     if (this.state === 'failing') throw new Error('FakeCalendar.deleteEvent: state is "failing".');
     if (this.state === 'denied') return 'denied';
     this.events.delete(eventId);

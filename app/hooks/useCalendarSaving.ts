@@ -16,10 +16,10 @@ export interface CalendarSaving {
   saveToCalendar(): Promise<void>;
 }
 
-/** `getLatestLeaves` runs at the tap, for a caller whose `leaves` may have changed since the render. */
+/** `prepareLeaves` runs at the tap and gives the leaves to save; `null` stops the save. */
 export function useLeaveCalendarSaving(
   leaves: readonly EventLeave[],
-  getLatestLeaves = () => leaves,
+  prepareLeaves: () => Promise<readonly EventLeave[] | null> = async () => leaves,
 ): CalendarSaving {
   const { t } = useLocalizer();
   const showToast = useToast();
@@ -27,7 +27,8 @@ export function useLeaveCalendarSaving(
   const [failure, setFailure] = useState<CalendarFailure | null>(null);
 
   async function saveToCalendar() {
-    const latestLeaves = getLatestLeaves();
+    const latestLeaves = await prepareLeaves();
+    if (latestLeaves === null) return;
     for (const leave of latestLeaves) {
       const saveFailure = await saveEvent(leave);
       if (saveFailure) return setFailure(saveFailure);

@@ -68,33 +68,32 @@ export function createLeaveEventWriter({
     return null;
   }
 
-  async function writeEvent(leave: EventLeave, oldEventId: string | undefined) {
+  async function writeEvent(leave: EventLeave, savedEvent: SavedCalendarEvent | undefined) {
     const event = describeEvent(leave);
-    const result = await deviceCalendar.saveEvent(event, oldEventId);
+    const result = await deviceCalendar.saveEvent(event, savedEvent);
     if (result.status !== 'saved') return result.status;
-    return replaceSavedEvent(oldEventId, [
+    return replaceSavedEvent(savedEvent?.eventId, [
       { start: event.start, end: event.end, eventId: result.eventId, recordId: leave.id },
     ]);
   }
 
   return {
-    saveEvent: (leave) => runTask(leave, (savedEvent) => writeEvent(leave, savedEvent?.eventId)),
+    saveEvent: (leave) => runTask(leave, (savedEvent) => writeEvent(leave, savedEvent)),
 
     updateEvent: (previous, record) =>
       runTask(previous, async (savedEvent) => {
         if (!savedEvent) return null;
-        const { eventId } = savedEvent;
-        await replaceSavedEvent(eventId, [{ ...savedEvent, recordId: record.id }]);
+        await replaceSavedEvent(savedEvent.eventId, [{ ...savedEvent, recordId: record.id }]);
         const [oldEvent, newEvent] = [describeEvent(previous), describeEvent(record)];
         // The notes hold the leave dates and the length.
         const isUnchanged = oldEvent.title === newEvent.title && oldEvent.notes === newEvent.notes;
-        return isUnchanged ? null : writeEvent(record, eventId);
+        return isUnchanged ? null : writeEvent(record, savedEvent);
       }),
 
     removeEvent: (record) =>
       runTask(record, async (savedEvent) => {
         if (!savedEvent) return null;
-        const result = await deviceCalendar.deleteEvent(savedEvent.eventId);
+        const result = await deviceCalendar.deleteEvent(savedEvent);
         return result === 'deleted' ? replaceSavedEvent(savedEvent.eventId, []) : result;
       }),
   };

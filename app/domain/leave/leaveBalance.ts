@@ -55,7 +55,9 @@ interface Deduction {
 }
 
 /** Removes the floating-point error of a correction such as 12.33. */
-const roundDays = (days: number) => Math.round(days * 100) / 100;
+export function roundDays(days: number): number {
+  return Math.round(days * 100) / 100;
+}
 
 const sumDays = (items: readonly { days: number }[]) =>
   items.reduce((sum, { days }) => sum + days, 0);
@@ -139,16 +141,6 @@ export function isHistoryOnly(balance: LeaveBalance, record: LeaveRecord): boole
 /** Whether the first accrual is still ahead and no correction has credited any days. */
 export function isAwaitingFirstCredit(balance: LeaveBalance): boolean {
   return balance.serviceYears === 0 && balance.correctionDays <= 0;
-}
-
-/** Returns the remaining days that the accruals and records alone give. */
-export function getUncorrectedDays(balance: LeaveBalance): number {
-  return roundDays(balance.remainingDays - balance.correctionDays);
-}
-
-/** Returns the `correctionDays` with which the balance has `remainingDays` left. */
-export function calculateCorrectionDays(balance: LeaveBalance, remainingDays: number): number {
-  return roundDays(remainingDays - getUncorrectedDays(balance));
 }
 
 export function getTotalSickRefund(balance: LeaveBalance): number {

@@ -1,8 +1,8 @@
 import { HOURS_PER_WORKING_DAY } from '../../data/leaveLaw';
-import { type DateRange, getYear, type IsoDate } from '../../utils/isoDate';
+import { addDays, type DateRange, getYear, type IsoDate } from '../../utils/isoDate';
 import { hasHolidayTable } from '../calendar/holidays';
 import type { WorkCalendar } from '../calendar/workCalendar';
-import { calculateLeaveDays } from './leaveDays';
+import { calculateLeaveDays, type DayDeduction, findLeaveRange, listDeductions } from './leaveDays';
 import {
   countCalendarDays,
   findOverlappingAnnualLeave,
@@ -14,6 +14,7 @@ import {
 
 export const HOURS_RANGE = { minimum: 0.25, maximum: 75 };
 const HALF_DAY = 0.5;
+const DEFAULT_DATE_SEARCH_DAYS = 31;
 
 type LeaveSpan = Pick<LeaveRecord, 'type' | 'start' | 'end'>;
 
@@ -28,6 +29,12 @@ export type DraftProblem =
   | { cause: 'overlap'; field: 'end'; otherRecord: LeaveRecord };
 
 export type DraftResult = { days: number; problem?: never } | { problem: DraftProblem };
+
+/** Returns the date at which a new record starts: the first working day from `today`. */
+export function getDefaultLeaveDate(calendar: WorkCalendar, today: IsoDate): IsoDate {
+  const searchRange = { start: today, end: addDays(today, DEFAULT_DATE_SEARCH_DAYS) };
+  return findLeaveRange(calendar, searchRange)?.start ?? today;
+}
 
 /** Sick leave counts calendar days; the other types count working days. */
 function countWholeDays(calendar: WorkCalendar, span: LeaveSpan): number {
@@ -49,15 +56,23 @@ export function isHalfDayLeave(
   return leave.days === HALF_DAY && canBeHalfDay(calendar, leave);
 }
 
+function isHalved(calendar: WorkCalendar, draft: LeaveDraft): boolean {
+  return draft.isHalfDay && canBeHalfDay(calendar, draft);
+}
+
 /** Counts the days of `draft` with the current schedule. */
-export function countDraftDays(
-  calendar: WorkCalendar,
-  draft: Omit<LeaveDraft, 'id' | 'status'>,
-): number {
+export function countDraftDays(calendar: WorkCalendar, draft: LeaveDraft): number {
   if (draft.type === 'hourly') return (draft.hours ?? 0) / HOURS_PER_WORKING_DAY;
-  return draft.isHalfDay && canBeHalfDay(calendar, draft)
-    ? HALF_DAY
-    : countWholeDays(calendar, draft);
+  return isHalved(calendar, draft) ? HALF_DAY : countWholeDays(calendar, draft);
+}
+
+/** Lists what each date of `draft` costs. Sick and hourly leave do not depend on the calendar. */
+export function listDraftDeductions(calendar: WorkCalendar, draft: LeaveDraft): DayDeduction[] {
+  if (draft.type === 'sick' || draft.type === 'hourly') return [];
+  const deductions = listDeductions(calendar, draft);
+  return isHalved(calendar, draft)
+    ? deductions.map((deduction) => ({ ...deduction, leaveDays: HALF_DAY }))
+    : deductions;
 }
 
 function hasSameLength(calendar: WorkCalendar, draft: LeaveDraft, record: LeaveRecord): boolean {
@@ -66,7 +81,7 @@ function hasSameLength(calendar: WorkCalendar, draft: LeaveDraft, record: LeaveR
     draft.start === record.start &&
     draft.end === record.end &&
     draft.hours === record.hours &&
-    draft.isHalfDay === isHalfDayLeave(calendar, record)
+    isHalved(calendar, draft) === isHalfDayLeave(calendar, record)
   );
 }
 
@@ -120,4 +135,23 @@ export function resolveDraftStatus(
 ): LeaveStatus {
   const statuses = listSelectableStatuses(range, today);
   return statuses.includes(status) ? status : statuses[0];
+}
+
+/** Returns the record of `draft`, without a reason, a note or a creation time. */
+export function createDraftRecord(
+  { id, type, start, end, hours, status }: LeaveDraft,
+  days: number,
+): LeaveRecord {
+  return {
+    id,
+    type,
+    start,
+    end,
+    hours,
+    status,
+    days,
+    excuseReason: null,
+    note: null,
+    createdAt: '',
+  };
 }

@@ -129,7 +129,6 @@ export const leave: Translation<typeof source> = {
     title: 'How was this calculated?',
     remaining: 'Your annual leave left',
     hireDate: 'Hire date: %{date}',
-    sumTitle: 'Your balance',
     plannedAfterAccrual: {
       one: '%{count} planned day falls after your new leave arrives.',
       other: '%{count} planned days fall after your new leave arrives.',
@@ -179,7 +178,6 @@ export const leave: Translation<typeof source> = {
       other: '%{count} days come off this figure',
     },
     calculated: 'From your records',
-    result: 'Your new balance',
     footnote:
       'If you mean to record leave that you already took, add it first and correct afterwards.',
     saved: 'Balance corrected.',

@@ -1,3 +1,4 @@
+import type { SavedCalendarEvent } from '../../domain/leave/savedCalendarEvent';
 import type { DateRange } from '../../utils/isoDate';
 
 export interface AllDayEvent extends DateRange {
@@ -9,8 +10,8 @@ export type SaveEventResult =
   { status: 'saved'; eventId: string } | { status: 'denied' | 'noWritableCalendar' };
 
 export interface DeviceCalendar {
-  /** Updates the event `eventId`, or creates one when `eventId` is absent or no longer exists. */
-  saveEvent(event: AllDayEvent, eventId?: string): Promise<SaveEventResult>;
+  /** Updates `savedEvent`, or creates an event when `savedEvent` is absent or no longer exists. */
+  saveEvent(event: AllDayEvent, savedEvent?: SavedCalendarEvent): Promise<SaveEventResult>;
   /** An event that no longer exists counts as deleted. */
-  deleteEvent(eventId: string): Promise<'deleted' | 'denied'>;
+  deleteEvent(savedEvent: SavedCalendarEvent): Promise<'deleted' | 'denied'>;
 }
