@@ -3,11 +3,11 @@ import { useRateSnapshot, useRateState } from '../hooks/useRates';
 import { Notice } from './Notice';
 
 /** Explains missing or outdated rates. Renders nothing while they load or when all are present. */
-export function RateNotice() {
+export function RateNotice({ hasRetry = true }: { hasRetry?: boolean }) {
   const { t, formatDate } = useLocalizer();
   const snapshot = useRateSnapshot();
   const { status, refreshRates } = useRateState((state) => state);
-  const action = { label: t('common.retry'), onPress: refreshRates };
+  const action = hasRetry ? { label: t('common.retry'), onPress: refreshRates } : undefined;
 
   if (status === 'loading') return null;
   if (!snapshot) {
@@ -17,7 +17,7 @@ export function RateNotice() {
         icon="cloud-offline"
         title={t('salary.rates.notLoadedTitle')}
         message={t('salary.rates.notLoadedMessage')}
-        action={status === 'failed' ? action : undefined}
+        action={action}
       />
     );
   }

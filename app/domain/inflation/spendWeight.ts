@@ -1,3 +1,5 @@
+import { sumValues } from '../kurusArithmetic';
+
 /** The 13 main groups of TÜİK's consumer price index, in the order of their codes. */
 export const SPENDING_CATEGORIES = [
   'food',
@@ -20,4 +22,17 @@ export type SpendingCategory = (typeof SPENDING_CATEGORIES)[number];
 export interface SpendWeight {
   category: SpendingCategory;
   share: number;
+}
+
+/** Scales percentages or amounts to shares that sum to 1. Returns `null` when all are zero. */
+export function normalizeWeights(
+  getWeight: (category: SpendingCategory) => number,
+): SpendWeight[] | null {
+  const total = sumValues(SPENDING_CATEGORIES.map(getWeight));
+  if (total === 0) return null;
+  return SPENDING_CATEGORIES.map((category) => ({ category, share: getWeight(category) / total }));
+}
+
+export function getShare(weights: readonly SpendWeight[], category: SpendingCategory): number {
+  return weights.find((weight) => weight.category === category)?.share ?? 0;
 }

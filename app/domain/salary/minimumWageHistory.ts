@@ -1,8 +1,9 @@
 import { MINIMUM_WAGES, type MinimumWage } from '../../data/minimumWages';
-import { type IsoDate, shiftMonth, toIsoMonth } from '../../utils/isoDate';
+import { type IsoDate, type IsoMonth, shiftMonth, toIsoMonth } from '../../utils/isoDate';
+import { type MonthlyValue, summarizeSeries } from '../monthlyValue';
 import { findMinimumWage } from '../payroll/minimumWage';
 import type { SalaryEntry } from './salaryEntry';
-import { divideSalaryByPrices, type MonthlyValue } from './salaryHistory';
+import { divideSalaryByPrices } from './salaryHistory';
 
 export interface MinimumWagePeriod {
   minimumWage: MinimumWage;
@@ -15,6 +16,8 @@ export interface MinimumWageHistory {
   multiples: MonthlyValue[];
   /** Latest first. */
   periods: MinimumWagePeriod[];
+  /** The net salary that restores the highest multiple, that of `month`; `null` when it holds today. */
+  peakSalary: { month: IsoMonth; netKurus: number } | null;
 }
 
 /** Returns net over net on `date`, or `null` when no minimum wage is bundled for it. */
@@ -32,6 +35,17 @@ function listMonthlyWages({ start, end, netKurus }: MinimumWage, today: IsoDate)
   return wages;
 }
 
+function findPeakSalary(
+  multiples: readonly MonthlyValue[],
+  today: IsoDate,
+): MinimumWageHistory['peakSalary'] {
+  const summary = summarizeSeries(multiples);
+  const minimumWage = findMinimumWage(today);
+  if (!summary || !minimumWage || summary.highest.value === summary.last.value) return null;
+  const { month, value } = summary.highest;
+  return { month, netKurus: Math.round(value * minimumWage.netKurus) };
+}
+
 export function calculateMinimumWageHistory(
   entries: readonly SalaryEntry[],
   today: IsoDate,
@@ -46,5 +60,5 @@ export function calculateMinimumWageHistory(
       multiple: multiples.filter(({ month }) => month <= endMonth).pop()?.value ?? null,
     };
   });
-  return { multiples, periods };
+  return { multiples, periods, peakSalary: findPeakSalary(multiples, today) };
 }

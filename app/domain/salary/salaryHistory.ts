@@ -1,6 +1,7 @@
-import { type IsoDate, type IsoMonth, toIsoMonth } from '../../utils/isoDate';
+import { type IsoDate, toIsoMonth } from '../../utils/isoDate';
+import { calculatePercentChange } from '../kurusArithmetic';
+import type { MonthlyValue } from '../monthlyValue';
 import { removeRecord } from '../records';
-import { calculateChangePercent } from './percentChange';
 import type { SalaryEntry } from './salaryEntry';
 
 export interface SalaryChange {
@@ -8,11 +9,6 @@ export interface SalaryChange {
   /** `null` for the first entry. */
   previousEntry: SalaryEntry | null;
   changePercent: number | null;
-}
-
-export interface MonthlyValue {
-  month: IsoMonth;
-  value: number;
 }
 
 function sortByEffectiveDate(entries: readonly SalaryEntry[]): SalaryEntry[] {
@@ -41,7 +37,7 @@ export function listSalaryChanges(entries: readonly SalaryEntry[]): SalaryChange
     .map((entry, index, sortedEntries) => {
       const previousEntry = sortedEntries[index - 1] ?? null;
       const changePercent =
-        previousEntry && calculateChangePercent(previousEntry.netKurus, entry.netKurus);
+        previousEntry && calculatePercentChange(previousEntry.netKurus, entry.netKurus);
       return { entry, previousEntry, changePercent };
     })
     .reverse();

@@ -23,7 +23,7 @@ export const salary: Translation<typeof source> = {
     refresh: 'Refresh rates',
     loading: 'Loading rates…',
     notLoadedTitle: 'Rates not loaded yet',
-    notLoadedMessage: 'Rates need an internet connection. Check yours and try again.',
+    notLoadedMessage: 'Getting the rates needs an internet connection.',
     refreshFailedTitle: 'Could not refresh the rates',
     refreshFailedMessage: 'You are seeing the rates of %{date}.',
     goldUnavailable:
@@ -61,8 +61,6 @@ export const salary: Translation<typeof source> = {
     deleted: 'Salary deleted',
   },
   referenceData: {
-    title: 'Rates and official data',
-    rates: 'Current rates',
     goldGram: 'Gold, per gram',
     refreshed: 'Rates refreshed',
     tables: 'Tables that come with the app',

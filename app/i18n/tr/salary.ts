@@ -21,8 +21,7 @@ export const salary = {
     refresh: 'Kurları yenile',
     loading: 'Kurlar yükleniyor…',
     notLoadedTitle: 'Kurlar henüz yüklenmedi',
-    notLoadedMessage:
-      'Kurlar için internet bağlantısı gerekir. Bağlantını kontrol edip tekrar dene.',
+    notLoadedMessage: 'Kurları almak için internet bağlantısı gerekir.',
     refreshFailedTitle: 'Kurlar yenilenemedi',
     refreshFailedMessage: 'Son alınan kurları görüyorsun: %{date}.',
     goldUnavailable: 'Altın fiyatı şu an alınamadı. Dolar ve euro bundan etkilenmez.',
@@ -59,8 +58,6 @@ export const salary = {
     deleted: 'Maaş silindi',
   },
   referenceData: {
-    title: 'Kurlar ve resmî veriler',
-    rates: 'Güncel kurlar',
     goldGram: 'Gram altın',
     refreshed: 'Kurlar yenilendi',
     tables: 'Uygulamayla gelen tablolar',

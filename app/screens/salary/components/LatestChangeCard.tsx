@@ -14,7 +14,7 @@ export function LatestChangeCard({ change }: { change: SalaryChange }) {
   return (
     <HeroCard>
       <Text color="on-brand-muted">{t('salary.history.latestChange')}</Text>
-      <Figure value={formatSignedPercent(changePercent, 1)} color="on-brand" />
+      <Figure value={formatSignedPercent(changePercent)} color="on-brand" />
       <Text weight="semibold" color="on-brand">
         {`${formatMoney(previousEntry.netKurus)} → ${formatMoney(entry.netKurus)}`}
       </Text>

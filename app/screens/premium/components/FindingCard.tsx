@@ -1,0 +1,28 @@
+import type { PropsWithChildren } from 'react';
+import { Figure } from '../../../components/Figure';
+import { HeroCard } from '../../../components/HeroCard';
+import { Text } from '../../../components/Text';
+
+interface FindingCardProps extends PropsWithChildren {
+  /** The dates that the finding covers. */
+  period: string;
+  figure: string;
+  unit?: string;
+  sentence: string;
+}
+
+/** Leads a Premium screen with its finding, as one figure and one sentence. */
+export function FindingCard({ period, figure, unit, sentence, children }: FindingCardProps) {
+  return (
+    <HeroCard>
+      <Text variant="footnote" color="on-brand-muted">
+        {period}
+      </Text>
+      <Figure value={figure} unit={unit} color="on-brand" />
+      <Text weight="semibold" color="on-brand" aria-live="polite">
+        {sentence}
+      </Text>
+      {children}
+    </HeroCard>
+  );
+}

@@ -1,0 +1,52 @@
+import { Card } from '../../../components/Card';
+import { TextField } from '../../../components/form/TextField';
+import { Notice } from '../../../components/Notice';
+import { useLocalizer } from '../../../context/LocalizerContext';
+import { findInflationPercent } from '../../../domain/inflation/inflationRate';
+import { LATEST_PRICE_INDEX_MONTH } from '../../../domain/inflation/priceIndex';
+import type { IsoMonth } from '../../../utils/isoDate';
+import type { TypedInflation } from '../useTypedInflation';
+
+interface MissingInflationCardProps {
+  missingMonth: IsoMonth;
+  message: string;
+  fieldLabel: string;
+  typedInflation: TypedInflation;
+}
+
+/** Names the missing price index and the latest bundled one, and accepts a typed rate. */
+export function MissingInflationCard({
+  missingMonth,
+  message,
+  fieldLabel,
+  typedInflation,
+}: MissingInflationCardProps) {
+  const { t, formatMonth, formatPercent } = useLocalizer();
+  const latestPercent = findInflationPercent(LATEST_PRICE_INDEX_MONTH, 1);
+  return (
+    <Card padding="compact" className="gap-3">
+      <Notice
+        tone="warning"
+        icon="hourglass"
+        title={t('insights.missingInflation.title', { month: formatMonth(missingMonth) })}
+        message={message}
+      />
+      <TextField
+        label={fieldLabel}
+        hint={
+          latestPercent === null
+            ? undefined
+            : t('insights.missingInflation.latest', {
+                percent: formatPercent(latestPercent),
+                month: formatMonth(LATEST_PRICE_INDEX_MONTH),
+              })
+        }
+        suffix="%"
+        inputMode="decimal"
+        value={typedInflation.text}
+        error={typedInflation.error}
+        onChange={typedInflation.setText}
+      />
+    </Card>
+  );
+}
