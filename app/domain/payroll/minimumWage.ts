@@ -1,9 +1,10 @@
 import { MINIMUM_WAGES, type MinimumWage } from '../../data/minimumWages';
 import type { IsoDate } from '../../utils/isoDate';
+import { findPeriod, getLatestPeriod } from '../periods';
 
-export const LATEST_MINIMUM_WAGE: MinimumWage = MINIMUM_WAGES[MINIMUM_WAGES.length - 1]!;
+export const LATEST_MINIMUM_WAGE = getLatestPeriod(MINIMUM_WAGES);
 
 /** Returns `null` when `date` is outside the bundled table. */
 export function findMinimumWage(date: IsoDate): MinimumWage | null {
-  return MINIMUM_WAGES.find(({ start, end }) => start <= date && date <= end) ?? null;
+  return findPeriod(MINIMUM_WAGES, date);
 }

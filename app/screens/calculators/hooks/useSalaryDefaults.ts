@@ -1,0 +1,27 @@
+import { useMemo } from 'react';
+import { useLocalizer } from '../../../context/LocalizerContext';
+import { useUserData } from '../../../context/StoreContext';
+import { useToday } from '../../../context/TodayContext';
+import { estimateGrossKurus } from '../../../domain/payroll/netToGross';
+import { findSalaryInEffect } from '../../../domain/salary/salaryEntry';
+import { getYear } from '../../../utils/isoDate';
+
+/** The current salary as field text, which is empty without a salary. */
+export function useSalaryDefaults() {
+  const { t, formatAmountInput } = useLocalizer();
+  const today = useToday();
+  const salaryEntries = useUserData((userData) => userData.salaryEntries);
+
+  return useMemo(() => {
+    const salary = findSalaryInEffect(salaryEntries, today);
+    const gross = formatAmountInput(salary && estimateGrossKurus(salary, getYear(today)));
+    return {
+      texts: { gross, net: formatAmountInput(salary && salary.netKurus) },
+      /** Explains a gross field that still holds a gross derived from the net. */
+      getGrossHint: (text: string) =>
+        salary?.grossKurus === null && text === gross
+          ? t('calculators.grossNet.derivedGross')
+          : undefined,
+    };
+  }, [salaryEntries, today, t, formatAmountInput]);
+}
