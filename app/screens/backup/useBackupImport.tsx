@@ -3,6 +3,7 @@ import { useServices } from '../../context/ServicesContext';
 import { useAppStore } from '../../context/StoreContext';
 import { LIMITS } from '../../domain/limits';
 import type { UserData } from '../../domain/userData';
+import { useRequestNotificationPermission } from '../../hooks/useNotificationPermission';
 import { useToast } from '../../hooks/useToast';
 import type { BackupFiles } from '../../services/backupFiles/BackupFiles';
 import { parseBackup } from '../../store/backup';
@@ -31,6 +32,7 @@ export function useBackupImport() {
   const store = useAppStore();
   const getTranslation = useCurrentTranslation();
   const showToast = useToast();
+  const requestNotificationPermission = useRequestNotificationPermission();
   // A sheet keeps its content while it closes, so `openSheet` is separate state.
   const [openSheet, setOpenSheet] = useState<'preview' | 'refusal' | null>(null);
   const [backup, setBackup] = useState<DocumentContent | null>(null);
@@ -55,6 +57,9 @@ export function useBackupImport() {
     const { loadStatus, userData: previousUserData, replaceUserData } = store.getState();
     if (!(await replaceUserData(userData))) return;
     closeSheet();
+    // A new phone has not been asked yet, and would silently deliver none of the imported reminders.
+    if (userData.paymentReminders.some(({ isActive }) => isActive))
+      await requestNotificationPermission();
     const t = getTranslation();
     const undoAction = { label: t('common.undo'), onPress: () => undoImport(previousUserData) };
     showToast({

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import type { UserData } from '../../domain/userData';
+import { hasBoundedCorrection, hasConsistentHours, isCompleteBasket } from './consistencyRules';
 import { leaveRecordSchema, leaveTrackingSchema } from './leaveSchemas';
 import { optimizerSettingsSchema } from './optimizerSchemas';
 import { paymentReminderSchema } from './paymentSchemas';
@@ -16,9 +17,9 @@ export const userDataSchema = z.object({
   companyDaysOff: z.array(isoDateSchema),
   blockedDates: z.array(isoDateSchema),
   optimizerSettings: optimizerSettingsSchema,
-  leaveTracking: leaveTrackingSchema,
-  leaveRecords: z.array(leaveRecordSchema),
+  leaveTracking: leaveTrackingSchema.refine(hasBoundedCorrection, { path: ['correctionDays'] }),
+  leaveRecords: z.array(leaveRecordSchema.refine(hasConsistentHours, { path: ['hours'] })),
   salaryEntries: z.array(salaryEntrySchema),
   paymentReminders: z.array(paymentReminderSchema),
-  spendWeights: spendWeightsSchema,
+  spendWeights: spendWeightsSchema.refine(isCompleteBasket),
 }) satisfies z.ZodType<UserData>;
