@@ -103,17 +103,17 @@ export const payments: Translation<typeof source> = {
   },
   planner: {
     title: 'Card day planner',
-    subtitle: 'Find the statement day that keeps your salary with you longest',
+    subtitle: 'Find your best statement day',
     noPaydayTitle: 'We need your payday first',
     noPaydayMessage:
       'The best statement day depends on when your salary arrives. Set your payday and we will work it out.',
-    suggestion: 'The best days for your card',
+    suggestion: 'Your card’s best days of the month',
     alternative: 'The days you chose',
     statementDay: 'statement day',
     dueDay: 'due day',
     minimumHeld: 'Your salary stays with you at least %{count} days a month',
     timeline: {
-      title: 'Why this day?',
+      title: 'Why these days?',
       payday: 'Payday',
       nextPayday: 'Next payday',
       statementDate: 'Statement',
@@ -122,6 +122,7 @@ export const payments: Translation<typeof source> = {
         one: '%{count} day in your account',
         other: '%{count} days in your account',
       },
+      dueDateMoved: 'A weekend, a holiday or a short month moves the due date a few days later.',
       explanation:
         'You pay the card just before your next salary, so your money can earn interest until then. If the due date slips to payday, the new salary goes straight to the card.',
     },
@@ -143,6 +144,7 @@ export const payments: Translation<typeof source> = {
         other: 'Your current day is %{count} days a month better on average',
       },
       equal: 'No difference on average',
+      timelineTitle: 'A month with your current day',
       same: 'Your statement is already on this day',
       worstMonth:
         'In the worst month your salary stays %{count} days instead of %{currentDays} (%{gain}).',

@@ -3,7 +3,7 @@ export const payments = {
   add: 'Hatırlatıcı ekle',
   limitReached: 'En fazla %{count} hatırlatıcı ekleyebilirsin. Yenisi için önce birini sil.',
   kinds: { card: 'Kredi kartı', loan: 'Kredi', rent: 'Kira', bill: 'Fatura' },
-  statuses: { paid: 'Ödendi', paused: 'Duraklatıldı', ended: 'Bitti' },
+  statuses: { paid: 'Ödendi', paused: 'Pasif', ended: 'Bitti' },
   monthlyDay: 'Her ayın %{day}. günü',
   lastInstalment: 'Son taksit: %{month}',
   footnote:
@@ -96,22 +96,23 @@ export const payments = {
   },
   planner: {
     title: 'Kart günü planlayıcı',
-    subtitle: 'Maaşını hesabında en uzun tutan kesim gününü bul',
+    subtitle: 'En kazançlı kesim gününü bul',
     noPaydayTitle: 'Önce maaş gününü gir',
     noPaydayMessage:
       'En iyi hesap kesim günü, maaşının ne zaman yattığına bağlı. Maaş gününü girince hemen hesaplarız.',
-    suggestion: 'Kartın için en iyi günler',
+    suggestion: 'Kartın için ayın en iyi günleri',
     alternative: 'Seçtiğin günler',
     statementDay: 'hesap kesim',
     dueDay: 'son ödeme',
     minimumHeld: 'Maaşın her ay en az %{count} gün hesabında kalır',
     timeline: {
-      title: 'Neden bu gün?',
+      title: 'Neden bu günler?',
       payday: 'Maaş',
       nextPayday: 'Yeni maaş',
       statementDate: 'Hesap kesim',
       dueDate: 'Son ödeme',
       daysHeld: 'Maaşın %{count} gün hesabında',
+      dueDateMoved: 'Hafta sonu, tatil ya da kısa bir ay son ödemeyi birkaç gün ileri kaydırır.',
       explanation:
         'Kartı yeni maaştan hemen önce ödersin; paran o güne kadar faiz kazanabilir. Son ödeme maaş gününe kayarsa yeni maaşın hiç beklemeden karta gider.',
     },
@@ -127,6 +128,7 @@ export const payments = {
       gain: 'Ayda ortalama %{count} gün kazanırsın',
       loss: 'Şu anki günün ayda ortalama %{count} gün daha iyi',
       equal: 'Ortalamada fark yok',
+      timelineTitle: 'Şu anki kesim gününle bir ay',
       same: 'Kartın zaten bu günde kesiliyor',
       worstMonth:
         'En kötü ayda maaşın %{currentDays} yerine %{count} gün hesabında kalır (%{gain}).',

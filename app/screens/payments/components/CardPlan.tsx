@@ -19,7 +19,7 @@ import {
   rankStatementDays,
 } from '../../../domain/payments/cardDayPlanner';
 import { createNumberSchema, parseField } from '../../../i18n/fieldSchemas';
-import { getYear } from '../../../utils/isoDate';
+import { getDay, getYear } from '../../../utils/isoDate';
 import { createDayOfMonthSchema } from '../reminderFormSchema';
 import { CardReminderButton } from './CardReminderButton';
 import { CurrentDayComparison } from './CurrentDayComparison';
@@ -53,6 +53,7 @@ export function CardPlan({ paydayRule }: { paydayRule: PaydayRule }) {
   if (!score) return null;
 
   const dueDay = getReminderDueDay(score.statementDay, statementToDueDays);
+  const cycle = getFirstStatementCycle(input, score.statementDay);
   const nextYear = getYear(today) + 1;
   const options = scores.map(({ statementDay, minimumDaysHeld, meanDaysHeld }, rank) => ({
     value: rank,
@@ -79,7 +80,10 @@ export function CardPlan({ paydayRule }: { paydayRule: PaydayRule }) {
         />
       )}
       <Card title={t('payments.planner.timeline.title')} className="gap-3">
-        <StatementTimeline cycle={getFirstStatementCycle(input, score.statementDay)} />
+        <StatementTimeline cycle={cycle} />
+        {getDay(cycle.dueDate) !== dueDay && (
+          <Footnote>{t('payments.planner.timeline.dueDateMoved')}</Footnote>
+        )}
         <Text variant="footnote" color="muted">
           {t('payments.planner.timeline.explanation')}
         </Text>

@@ -1,4 +1,5 @@
 import { Notice } from '../../../components/Notice';
+import { Text } from '../../../components/Text';
 import { useLocalizer } from '../../../context/LocalizerContext';
 import {
   calculateDaysGained,
@@ -41,6 +42,9 @@ export function CurrentDayComparison({ input, score, currentDay }: CurrentDayCom
           gain: formatSignedNumber(minimumDays),
         })}
       />
+      <Text role="heading" weight="semibold" className="-mb-2">
+        {t('payments.planner.comparison.timelineTitle')}
+      </Text>
       <StatementTimeline cycle={getFirstStatementCycle(input, currentDay)} />
     </>
   );

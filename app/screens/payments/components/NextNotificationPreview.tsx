@@ -25,7 +25,7 @@ export function NextNotificationPreview({ reminder, control }: NextNotificationP
   const localizer = useLocalizer();
   const { t, formatDate } = localizer;
   const { clock } = useServices();
-  const dateOptions = { currentYear: getYear(useToday()), showsWeekday: true };
+  const dateOptions = { currentYear: getYear(useToday()) };
   const timingSchema = useMemo(() => createTimingSchema(localizer), [localizer]);
   const timing = timingSchema.safeParse(useWatch({ control })).data;
 
