@@ -19,6 +19,12 @@ export const insights: Translation<typeof source> = {
     message: 'This insight is based on your net salary. One entry is enough to start.',
   },
   informational: 'For information only.',
+  salaryIn: {
+    lira: 'Your salary in today’s lira',
+    usd: 'Your salary in dollars',
+    eur: 'Your salary in euros',
+    gold: 'Your salary in gold',
+  },
   chart: {
     hint: 'Touch the chart to see a month’s value.',
     summary: '%{title}. %{firstMonth}: %{firstValue}. %{lastMonth}: %{lastValue}.',
@@ -55,9 +61,9 @@ export const insights: Translation<typeof source> = {
     },
     assumedSalary: 'You have no salary recorded for %{date}, so both days use the same salary.',
     netSalary: 'Net salary',
-    inflation: 'Inflation',
-    monthlyInflation: 'Monthly inflation, %{month}',
-    typedInflation: 'Monthly inflation as typed, %{month}',
+    inflation: 'Your salary against inflation',
+    monthlyInflation: 'Inflation, %{month}',
+    typedInflation: 'As typed, %{month}',
     breakEven: 'Salary that keeps its value',
     rate: 'Rate: %{rate}',
     ratesFailedTitle: 'Could not get the rates of your paydays',
@@ -81,17 +87,11 @@ export const insights: Translation<typeof source> = {
       flat: 'Your salary’s %{subject} is the same as in %{month}.',
     },
     equivalentFinding: 'In %{year}, %{amount} had the same %{subject} as your salary has today.',
-    chartTitles: {
-      lira: 'Your salary in today’s lira',
-      usd: 'Your salary in dollars',
-      eur: 'Your salary in euros',
-      gold: 'Your salary in grams of gold',
-    },
     equivalentsTitle: 'Today’s salary in past prices',
     yearlyEquivalentsTitle: 'Today’s salary at each year’s average prices',
     tooLittleHistory: 'Add your earlier salaries to see how your own purchasing power has changed.',
     typeInflation:
-      'Later price rises are not counted, so today’s purchasing power looks higher than it is.',
+      'Unless you type the rate below, recent price rises are not counted and your purchasing power can look too high.',
     inflationField: 'Total inflation after %{month}',
     sources: {
       lira: 'Source: TÜİK’s consumer price index, up to %{month}.',
@@ -112,9 +112,9 @@ export const insights: Translation<typeof source> = {
       'Add your earlier salaries to see how this multiple has changed over the years.',
     chartTitle: 'Your salary in minimum wages',
     peakSalary: 'To match your highest multiple (%{month}), you would need %{amount} net.',
-    periods: 'Net minimum wage, and your multiple at the period’s end',
+    periods: 'Net minimum wage and your multiple',
     source:
-      'Your net salary is divided by the net minimum wage of the same date. Source: Official Gazette.',
+      'Your net salary is divided by the net minimum wage of the same date. The list shows each period’s latest month. Source: Official Gazette.',
   },
   personalInflation: {
     period: 'The 12 months to %{month}',
@@ -144,7 +144,7 @@ export const insights: Translation<typeof source> = {
     allZero: 'Enter more than zero for at least one group.',
     invalidWeights: 'Correct the marked fields.',
     liveResult: 'Your inflation',
-    saved: 'Spending shares saved',
+    saved: 'Saved. Your inflation is %{percent}.',
     reset: 'Use the official basket',
     resetDone: 'Back to the official basket',
     source:

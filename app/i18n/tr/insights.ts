@@ -16,6 +16,12 @@ export const insights = {
     message: 'Bu analiz net maaşınla hesaplanır. Başlamak için tek bir maaş yeterli.',
   },
   informational: 'Bilgi amaçlıdır.',
+  salaryIn: {
+    lira: 'Bugünün lirasıyla maaşın',
+    usd: 'Dolar olarak maaşın',
+    eur: 'Euro olarak maaşın',
+    gold: 'Altın olarak maaşın',
+  },
   chart: {
     hint: 'Bir ayın değerini görmek için grafiğe dokun.',
     summary: '%{title}. %{firstMonth}: %{firstValue}. %{lastMonth}: %{lastValue}.',
@@ -53,9 +59,9 @@ export const insights = {
     assumedSalary:
       '%{date} tarihindeki maaşın kayıtlı değil. İki gün için de aynı maaşı kullandık.',
     netSalary: 'Net maaş',
-    inflation: 'Enflasyon',
-    monthlyInflation: 'Aylık enflasyon, %{month}',
-    typedInflation: 'Girdiğin aylık enflasyon, %{month}',
+    inflation: 'Enflasyona karşı maaşın',
+    monthlyInflation: '%{month} enflasyonu',
+    typedInflation: 'Girdiğin oran (%{month})',
     breakEven: 'Değerini koruyan maaş',
     rate: 'Kur: %{rate}',
     ratesFailedTitle: 'Maaş günlerinin kurları alınamadı',
@@ -80,17 +86,11 @@ export const insights = {
     },
     equivalentFinding:
       'Bugünkü maaşınla aynı %{subject} için %{year} yılında %{amount} gerekiyordu.',
-    chartTitles: {
-      lira: 'Bugünün lirasıyla maaşın',
-      usd: 'Dolar olarak maaşın',
-      eur: 'Euro olarak maaşın',
-      gold: 'Gram altın olarak maaşın',
-    },
     equivalentsTitle: 'Bugünkü maaşının geçmişteki karşılığı',
     yearlyEquivalentsTitle: 'Bugünkü maaşın, o yılın ortalama fiyatlarıyla',
     tooLittleHistory: 'Kendi alım gücünün nasıl değiştiğini görmek için önceki maaşlarını ekle.',
     typeInflation:
-      'Sonraki fiyat artışları hesaba katılmadığı için bugünkü alım gücün olduğundan yüksek görünür.',
+      'Oranı aşağıya yazmazsan son fiyat artışları hesaba katılmaz ve alım gücün olduğundan yüksek görünebilir.',
     inflationField: '%{month} sonrası toplam enflasyon',
     sources: {
       lira: 'Kaynak: TÜİK tüketici fiyat endeksi, son ay %{month}.',
@@ -111,8 +111,9 @@ export const insights = {
       'Bu oranın yıllar içinde nasıl değiştiğini görmek için önceki maaşlarını ekle.',
     chartTitle: 'Maaşın asgari ücretin kaç katı?',
     peakSalary: 'En yüksek oranını (%{month}) yakalaman için gereken net maaş: %{amount}.',
-    periods: 'Net asgari ücret ve dönem sonundaki oranın',
-    source: 'Net maaşın, aynı tarihteki net asgari ücrete bölünür. Kaynak: Resmî Gazete.',
+    periods: 'Net asgari ücret ve senin oranın',
+    source:
+      'Net maaşın, aynı tarihteki net asgari ücrete bölünür. Liste her dönemin son ayını gösterir. Kaynak: Resmî Gazete.',
   },
   personalInflation: {
     period: '%{month} itibarıyla son 12 ay',
@@ -141,7 +142,7 @@ export const insights = {
     allZero: 'En az bir gruba sıfırdan büyük bir değer yaz.',
     invalidWeights: 'İşaretli alanları düzelt.',
     liveResult: 'Senin enflasyonun',
-    saved: 'Harcama payların kaydedildi',
+    saved: 'Kaydedildi. Senin enflasyonun: %{percent}',
     reset: 'Resmî sepete dön',
     resetDone: 'Resmî sepete dönüldü',
     source:

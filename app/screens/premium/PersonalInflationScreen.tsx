@@ -18,7 +18,36 @@ import { type ToastContent, useToast } from '../../hooks/useToast';
 import { ContributorsCard } from './components/ContributorsCard';
 import { PersonalInflationFinding } from './components/PersonalInflationFinding';
 import { SpendWeightFields } from './components/SpendWeightFields';
-import { useSpendWeightForm } from './useSpendWeightForm';
+import { useSpendWeightForm, type WeightDraft } from './useSpendWeightForm';
+
+function DraftFooter({
+  draft,
+  onSave,
+}: {
+  draft: WeightDraft;
+  onSave(weights: SpendWeight[]): unknown;
+}) {
+  const { t, formatPercent } = useLocalizer();
+  const { weights, failure } = draft;
+  return (
+    <>
+      {failure && <FieldError message={t(`insights.personalInflation.${failure}`)} />}
+      {weights && (
+        <ValueRow
+          isTotal
+          spacing="compact"
+          label={t('insights.personalInflation.liveResult')}
+          value={formatPercent(calculatePersonalInflation(weights).percent)}
+        />
+      )}
+      <Button
+        label={t('common.save')}
+        isDisabled={!weights}
+        onPress={() => weights && onSave(weights)}
+      />
+    </>
+  );
+}
 
 export function PersonalInflationScreen() {
   const { t, formatMonth, formatPercent } = useLocalizer();
@@ -29,9 +58,8 @@ export function PersonalInflationScreen() {
   const form = useSpendWeightForm(storedWeights);
   const { discardSheet } = useDiscardGuard(form.hasChanges);
 
-  const { draft } = form;
-  const draftWeights = draft && 'weights' in draft ? draft.weights : null;
-  const inflation = calculatePersonalInflation(draftWeights ?? storedWeights);
+  // Only the footer follows the draft: a card above the fields that changed height would move them.
+  const inflation = calculatePersonalInflation(storedWeights);
 
   async function storeWeights(spendWeights: SpendWeight[], toast: ToastContent) {
     if (!(await updateUserData(() => ({ spendWeights })))) return;
@@ -41,8 +69,10 @@ export function PersonalInflationScreen() {
     showToast(toast);
   }
 
-  const saveDraft = () =>
-    draftWeights && storeWeights(draftWeights, { message: t('insights.personalInflation.saved') });
+  function saveWeights(weights: SpendWeight[]) {
+    const percent = formatPercent(calculatePersonalInflation(weights).percent);
+    return storeWeights(weights, { message: t('insights.personalInflation.saved', { percent }) });
+  }
 
   const resetWeights = () =>
     storeWeights([], {
@@ -56,23 +86,7 @@ export function PersonalInflationScreen() {
   return (
     <Screen
       header={<ScreenHeader title={t('insights.titles.PersonalInflation')} />}
-      footer={
-        draft && (
-          <>
-            {'failure' in draft ? (
-              <FieldError message={t(`insights.personalInflation.${draft.failure}`)} />
-            ) : (
-              <ValueRow
-                isTotal
-                spacing="compact"
-                label={t('insights.personalInflation.liveResult')}
-                value={formatPercent(inflation.percent)}
-              />
-            )}
-            <Button label={t('common.save')} isDisabled={!draftWeights} onPress={saveDraft} />
-          </>
-        )
-      }
+      footer={form.draft && <DraftFooter draft={form.draft} onSave={saveWeights} />}
     >
       <PersonalInflationFinding inflation={inflation} />
       {missingMonth !== null && (
@@ -80,12 +94,12 @@ export function PersonalInflationScreen() {
           {t('insights.personalInflation.missingMonths', { month: formatMonth(missingMonth) })}
         </Footnote>
       )}
-      {storedWeights.length === 0 && (
+      {inflation.isOfficialBasket && (
         <Notice tone="info" icon="basket" message={t('insights.personalInflation.basketNotice')} />
       )}
       <ContributorsCard contributions={inflation.contributions} />
       <SpendWeightFields form={form} />
-      {storedWeights.length > 0 && (
+      {!inflation.isOfficialBasket && (
         <Button
           label={t('insights.personalInflation.reset')}
           variant="plain"

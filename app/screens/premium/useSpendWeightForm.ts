@@ -22,13 +22,18 @@ export interface WeightField {
   error: string | undefined;
 }
 
+/** The normalized input, or why it is invalid. */
+export type WeightDraft =
+  | { weights: SpendWeight[]; failure?: undefined }
+  | { weights?: undefined; failure: 'invalidWeights' | 'allZero' };
+
 export interface SpendWeightForm {
   unit: WeightUnit;
   fields: WeightField[];
   /** The user has typed in the fields of either unit. */
   hasChanges: boolean;
-  /** The normalized input, or why it is invalid; `null` until a field of `unit` is edited. */
-  draft: { weights: SpendWeight[] } | { failure: 'invalidWeights' | 'allZero' } | null;
+  /** `null` until a field of `unit` is edited. */
+  draft: WeightDraft | null;
   setUnit(unit: WeightUnit): void;
   setText(category: SpendingCategory, text: string): void;
   clearEdits(): void;
@@ -70,7 +75,7 @@ export function useSpendWeightForm(storedWeights: readonly SpendWeight[]): Spend
     return { category, text, ...parseField(schema, text) };
   });
 
-  function createDraft(): SpendWeightForm['draft'] {
+  function createDraft(): WeightDraft {
     if (fields.some(({ error }) => error !== undefined)) return { failure: 'invalidWeights' };
     const weights = normalizeWeights(
       (category) => fields.find((field) => field.category === category)?.value ?? 0,

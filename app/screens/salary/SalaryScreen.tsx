@@ -60,7 +60,7 @@ export function SalaryScreen() {
       ) : (
         <NoSalaryState title={t('salary.empty.title')} message={t('salary.empty.message')} />
       )}
-      <Text role="heading" variant="heading">
+      <Text role="heading" variant="heading" className="pt-1">
         {t('salary.calculators')}
       </Text>
       <CalculatorGrid />

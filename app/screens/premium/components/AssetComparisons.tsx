@@ -64,7 +64,7 @@ export function AssetComparisons({ period, rates }: { period: PayPeriod; rates: 
       <ComparisonCard
         key={asset}
         {...ASSET_ICONS[asset]}
-        title={t(`salary.assets.${asset}`)}
+        title={t(`insights.salaryIn.${asset}`)}
         changePercent={comparison.changePercent}
       >
         <ComparedValues

@@ -19,7 +19,7 @@ export function FindingCard({ period, figure, unit, sentence, children }: Findin
         {period}
       </Text>
       <Figure value={figure} unit={unit} color="on-brand" />
-      <Text weight="semibold" color="on-brand" aria-live="polite">
+      <Text weight="semibold" color="on-brand" aria-live="polite" className="pt-1">
         {sentence}
       </Text>
       {children}

@@ -76,7 +76,7 @@ export function PurchasingPowerResult({ measure, power, children }: PurchasingPo
         })}
       />
       <MonthlyChart
-        title={t(`insights.purchasingPower.chartTitles.${measure}`)}
+        title={t(`insights.salaryIn.${measure}`)}
         series={power.values}
         formatValue={formatValue}
       />

@@ -18,34 +18,49 @@ const FEATURES = [
   { route: 'MinimumWageHistory', icon: 'stats-chart-outline', accent: 'blue' },
 ] as const;
 
+function FeatureCard({ route, icon, accent }: (typeof FEATURES)[number]) {
+  const { t } = useLocalizer();
+  const isLocked = !useIsPremium();
+  const openPremiumFeature = useOpenPremiumFeature();
+  const title = t(`insights.titles.${route}`);
+  const description = t(`insights.descriptions.${route}`);
+  const badge = t('salary.premium.badge');
+  const isIllustrated = isLocked && route === 'PurchasingPower';
+  return (
+    <Card
+      className="gap-3"
+      accessibilityLabel={isLocked ? `${title} (${badge}). ${description}` : undefined}
+      onPress={() => openPremiumFeature(route)}
+    >
+      <View className="flex-row items-center gap-3">
+        <IconCircle icon={icon} accent={accent} />
+        <View className="flex-1 gap-0.5">
+          <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-0.5">
+            <Text weight="semibold" className="shrink">
+              {title}
+            </Text>
+            {isIllustrated && <Pill accent="violet" icon="lock-closed" label={badge} />}
+          </View>
+          <Text variant="footnote" color="muted">
+            {description}
+          </Text>
+        </View>
+        {!isLocked && <Icon name="chevron-forward" size={18} color="muted" />}
+        {isLocked && !isIllustrated && <IconCircle icon="lock-closed" accent="violet" size={28} />}
+      </View>
+      {isIllustrated && <TrendIllustration />}
+    </Card>
+  );
+}
+
 export function PremiumCards() {
   const { t } = useLocalizer();
   const navigation = useNavigation();
   const isLocked = !useIsPremium();
-  const openPremiumFeature = useOpenPremiumFeature();
   return (
     <View className="gap-2">
-      {FEATURES.map(({ route, icon, accent }) => (
-        <Card key={route} className="gap-3" onPress={() => openPremiumFeature(route)}>
-          <View className="flex-row items-center gap-3">
-            <IconCircle icon={icon} accent={accent} />
-            <View className="flex-1 gap-0.5">
-              <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-0.5">
-                <Text weight="semibold" className="shrink">
-                  {t(`insights.titles.${route}`)}
-                </Text>
-                {isLocked && (
-                  <Pill accent="violet" icon="lock-closed" label={t('salary.premium.badge')} />
-                )}
-              </View>
-              <Text variant="footnote" color="muted">
-                {t(`insights.descriptions.${route}`)}
-              </Text>
-            </View>
-            {!isLocked && <Icon name="chevron-forward" size={18} color="muted" />}
-          </View>
-          {isLocked && route === 'PurchasingPower' && <TrendIllustration />}
-        </Card>
+      {FEATURES.map((feature) => (
+        <FeatureCard key={feature.route} {...feature} />
       ))}
       {isLocked && (
         <Button
