@@ -1,1 +1,62 @@
-export const premium = {} as const;
+export const premium = {
+  title: 'Arife Premium',
+  tagline: 'Maaşının gerçekte ne ettiğini gör',
+  alwaysFree: 'İzin planlayıcı, hesaplayıcılar, ödemeler ve paylaşım her zaman ücretsiz.',
+  planListLabel: 'Planlar',
+  loadingPlans: 'Fiyatlar mağazadan alınıyor…',
+  plans: { monthly: 'Aylık', yearly: 'Yıllık', lifetime: 'Ömür boyu' },
+  periods: { monthly: 'her ay', yearly: 'her yıl', lifetime: 'tek ödeme' },
+  trialBadge: '%{count} gün ücretsiz',
+  savingBadge: '%{percent} tasarruf',
+  startTrial: '%{count} gün ücretsiz dene',
+  subscribe: 'Abone ol',
+  buy: 'Satın al',
+  continue: 'Devam et',
+  restore: 'Satın alımları geri yükle',
+  unlocked: 'Premium açıldı',
+  charge: {
+    trial: '%{count} gün sonra %{period} %{price}. İptal edene kadar yenilenir.',
+    subscription: 'Bugünden başlayarak %{period} %{price}. İptal edene kadar yenilenir.',
+    lifetime: 'Bir kez %{price} ödersin. Abonelik yok.',
+  },
+  renewalTerms:
+    'Ödeme mağaza hesabından alınır. Abonelik, deneme ya da dönem bitmeden en az 24 saat önce iptal etmezsen otomatik yenilenir. Mağazanın abonelikler sayfasından istediğin zaman iptal edebilirsin.',
+  privacy: 'Gizlilik',
+  terms: {
+    title: 'Kullanım koşulları',
+    access:
+      'Premium, satın aldığın mağaza hesabına bağlıdır ve dört özelliği açar. Süresi dolunca bu özellikler kilitlenir; verilerin silinmez.',
+    payment:
+      'Ödemeyi ve iadeyi mağaza yürütür. Arife kart bilgilerini görmez. Uygulamayı silmek aboneliği iptal etmez.',
+    disclaimer: 'Hesaplamalar bilgi amaçlıdır; hukuki ya da mali danışmanlık değildir.',
+    openStoreTerms: 'Mağazanın koşullarını aç',
+  },
+  unreachable: {
+    title: 'Mağazaya ulaşılamadı',
+    message: 'Bağlantını kontrol edip tekrar dene. Ücretsiz özellikler çalışmaya devam ediyor.',
+  },
+  outcomes: {
+    cancelled: 'Satın almaktan vazgeçtin. Ücret alınmadı.',
+    networkError: 'Mağazaya ulaşılamadı. Bağlantını kontrol edip tekrar dene.',
+    declined: 'Mağaza ödemeyi kabul etmedi. Mağaza hesabındaki ödeme yöntemini kontrol et.',
+    pending: 'Ödemen onay bekliyor. Onaylanınca Premium kendiliğinden açılır.',
+    nothingToRestore: 'Geri yüklenecek bir şey yok: bu mağaza hesabında etkin Premium bulunamadı.',
+  },
+  status: {
+    member: 'Premium üyesisin',
+    plan: 'Planın: %{plan}',
+    trial: 'Ücretsiz deneme bitişi: %{date}',
+    active: 'Dönem sonu: %{date}',
+    undated: 'Aboneliğin etkin',
+    lifetime: 'Süresiz; başka ödeme yok',
+    expired: 'Premium süren doldu. Verilerin duruyor.',
+  },
+  manageSubscription: 'Aboneliği yönet',
+  linkFailure: 'Mağaza sayfası açılamadı.',
+  seePlans: 'Planları gör',
+  locked: {
+    title: 'Bu özellik Premium’da',
+    expiredTitle: 'Premium süren doldu',
+    expiredMessage: 'Verilerin duruyor. Premium’u yenileyince kaldığın yerden devam edersin.',
+  },
+} as const;
