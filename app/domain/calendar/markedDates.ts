@@ -1,10 +1,5 @@
-import {
-  addDays,
-  countDaysBetween,
-  type DateRange,
-  type IsoDate,
-  listDates,
-} from '../../utils/isoDate';
+import { addDays, type DateRange, type IsoDate, listDates } from '../../utils/isoDate';
+import { countCalendarDays } from '../leave/leaveRecord';
 import { LIMITS } from '../limits';
 
 export type MarkedList = 'companyDaysOff' | 'blockedDates';
@@ -14,10 +9,6 @@ export type MarkedRangeError = 'endBeforeStart' | 'alreadyMarked' | 'limitExceed
 
 function isInRange(date: IsoDate, { start, end }: DateRange): boolean {
   return date >= start && date <= end;
-}
-
-export function countRangeDays({ start, end }: DateRange): number {
-  return countDaysBetween(start, end) + 1;
 }
 
 /** The two lists share `LIMITS.markedDateCount`. */
@@ -33,7 +24,7 @@ export function findMarkedRangeError(
 ): MarkedRangeError | null {
   if (range.end < range.start) return 'endBeforeStart';
   const markedCount = new Set(markedDates[list].filter((date) => isInRange(date, range))).size;
-  const newDateCount = countRangeDays(range) - markedCount;
+  const newDateCount = countCalendarDays(range) - markedCount;
   if (newDateCount === 0) return 'alreadyMarked';
   return newDateCount > countAvailableDates(markedDates) ? 'limitExceeded' : null;
 }

@@ -1,6 +1,6 @@
 import { getDateInMonth, type IsoDate, toIsoMonth } from '../../utils/isoDate';
-import { upsertRecord } from '../records';
 import { findSalaryInEffect, type SalaryEntry } from './salaryEntry';
+import { upsertSalaryEntry } from './salaryHistory';
 
 /**
  * Returns the date from which a salary typed on `today` applies: the first of the month, or the date
@@ -12,19 +12,12 @@ export function getCurrentSalaryDate(entries: readonly SalaryEntry[], today: Iso
   return currentDate > monthStart ? currentDate : monthStart;
 }
 
-/** Makes `netKurus` the salary in effect on `today`. `id` is used only when an entry is added. */
+/** Makes `netKurus` the salary in effect on `today`. An unchanged amount adds no entry. */
 export function setCurrentSalary(
   entries: readonly SalaryEntry[],
   { id, netKurus, today }: { id: string; netKurus: number; today: IsoDate },
 ): SalaryEntry[] {
-  const currentEntry = findSalaryInEffect(entries, today);
-  if (currentEntry?.netKurus === netKurus) return [...entries];
+  if (findSalaryInEffect(entries, today)?.netKurus === netKurus) return [...entries];
   const effectiveDate = getCurrentSalaryDate(entries, today);
-  return upsertRecord(entries, {
-    id: currentEntry?.effectiveDate === effectiveDate ? currentEntry.id : id,
-    effectiveDate,
-    netKurus,
-    // A stored gross belongs to the replaced net amount.
-    grossKurus: null,
-  });
+  return upsertSalaryEntry(entries, { id, effectiveDate, netKurus, grossKurus: null });
 }

@@ -5,14 +5,14 @@ export const onboarding: Translation<typeof source> = {
   welcome: {
     breaks: {
       title: 'Longer breaks, less leave',
-      description: 'Join up holidays, eves and weekends.',
+      description: 'Bridge holidays and weekends.',
     },
     salary: {
       title: 'What your salary is worth',
-      description: 'Follow your payday, payments and purchasing power.',
+      description: 'Payday, rates and inflation.',
     },
     privacy: {
-      title: 'Your data stays on your phone',
+      title: 'Data stays on your phone',
       description: 'No account, no ads, no tracking.',
     },
     start: 'Get started',
@@ -27,12 +27,12 @@ export const onboarding: Translation<typeof source> = {
       description: 'Saturday matters: it changes how much leave every break costs.',
     },
     dates: {
-      title: 'When did you start your job?',
+      title: 'When were you hired?',
       description: 'Your annual leave depends on your years of service and your age.',
     },
     payday: {
       title: 'When is your payday?',
-      description: 'Home counts down the days until your salary arrives.',
+      description: 'See how many days are left until it arrives.',
     },
     salary: {
       title: 'What is your net salary?',

@@ -2,11 +2,11 @@ export const onboarding = {
   welcome: {
     breaks: {
       title: 'Az izinle uzun tatil',
-      description: 'Bayramları, arifeleri ve hafta sonlarını birleştir.',
+      description: 'Bayramı hafta sonuna bağla.',
     },
     salary: {
       title: 'Maaşının gerçek değeri',
-      description: 'Maaş gününü, ödemelerini ve alım gücünü izle.',
+      description: 'Maaş günü, kur ve enflasyon.',
     },
     privacy: {
       title: 'Verilerin telefonunda kalır',

@@ -48,12 +48,15 @@ export const settings = {
       saturdayFull: { label: 'Cumartesi tam gün', description: 'Haftada 6 gün' },
       saturdayHalf: { label: 'Cumartesi yarım gün', description: 'Haftada 5,5 gün' },
       custom: { label: 'Özel hafta', description: 'Her günü kendin seç' },
-      rotating: { label: 'Dönüşümlü vardiya', description: 'Tekrar eden bir döngü' },
+      rotating: {
+        label: 'Dönüşümlü vardiya',
+        description: 'Döngü ya da iki haftada bir cumartesi',
+      },
     },
     workloads: { full: 'Tam', half: 'Yarım', off: 'Tatil' },
     halfDay: '%{weekday} (yarım)',
-    weekTitle: 'Haftan',
-    rotationTitle: 'Döngün',
+    weekTitle: 'Haftalık düzen',
+    rotationTitle: 'Vardiya döngüsü',
     presetLabel: 'Hazır düzenler',
     presets: {
       fourOnTwoOff: '4 iş, 2 tatil',
@@ -80,7 +83,7 @@ export const settings = {
     daysLeft: '%{count} gün kaldı',
     moved: '%{date} iş günü olmadığı için öne çekildi.',
     note: 'Hafta sonuna ya da resmî tatile denk gelen maaş günü önceki iş gününe çekilir. Kısa aylarda ayın son günü esas alınır.',
-    clear: 'Maaş gününü kaldır',
+    clear: 'Seçimi temizle',
   },
   salary: {
     title: 'Net maaş',
@@ -94,7 +97,7 @@ export const settings = {
     limitReached: 'En fazla %{count} maaş kaydı tutulur. Maaş geçmişinden birini sil.',
   },
   employer: {
-    title: 'İşveren kuralları',
+    title: 'İş yeri kuralları',
     intro:
       'İzin günlerinin nasıl sayıldığı iş yerine göre değişir. Emin değilsen sözleşmene bak ya da İK’ya sor.',
     defaultSummary: 'Özel kural yok',
@@ -126,7 +129,7 @@ export const settings = {
       emptyMessage: 'Yukarıdan bir gün ya da aralık ekle; fırsatlar bu günleri tatil sayar.',
     },
     blockedDates: {
-      title: 'İzin alamadığın günler',
+      title: 'İzne kapalı günler',
       intro: 'Ay sonu kapanışı ya da yoğun sezon gibi işte olman gereken günler.',
       emptyTitle: 'Henüz gün eklemedin',
       emptyMessage: 'Yukarıdan bir gün ya da aralık ekle; fırsatlar bu günlere izin koymaz.',
@@ -146,7 +149,7 @@ export const settings = {
       endBeforeStart: 'Son gün ilk günden önce olamaz.',
       alreadyMarked: 'Seçtiğin tarih zaten listede.',
       limitExceeded:
-        'Şirket tatilleri ve izin alamadığın günler toplam en fazla %{limit} gün olabilir. Kalan yer: %{count} gün.',
+        'Şirket tatilleri ve izne kapalı günler toplam en fazla %{limit} gün olabilir. Kalan yer: %{count} gün.',
     },
   },
 } as const;

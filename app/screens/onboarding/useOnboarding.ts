@@ -9,7 +9,7 @@ import { scheduleEditor } from '../settings/editors/scheduleEditor';
 import { useEditorForm } from '../settings/editors/useEditorForm';
 
 const WELCOME_INDEX = -1;
-const SKIPPED_UPDATE: UserDataUpdate = () => ({});
+const EMPTY_UPDATE: UserDataUpdate = () => ({});
 
 /**
  * Holds every step's form, so that input survives going back. The answers are saved in one write at
@@ -39,8 +39,8 @@ export function useOnboarding() {
   }
 
   function completeStep(update: UserDataUpdate) {
-    const nextUpdates = [...updates.slice(0, stepIndex), update];
-    if (nextUpdates.length === steps.length) return saveAnswers(nextUpdates);
+    const nextUpdates = [...updates.slice(0, stepIndex), update, ...updates.slice(stepIndex + 1)];
+    if (stepIndex === steps.length - 1) return saveAnswers(nextUpdates);
     setUpdates(nextUpdates);
     setStepIndex(stepIndex + 1);
   }
@@ -52,7 +52,8 @@ export function useOnboarding() {
     stepCount: steps.length,
     start: () => setStepIndex(0),
     goBack: () => setStepIndex(stepIndex - 1),
-    skipStep: () => completeStep(SKIPPED_UPDATE),
+    /** Keeps an answer that the user confirmed before going back. */
+    skipStep: () => completeStep(updates[stepIndex] ?? EMPTY_UPDATE),
     submitStep: () => step?.form.submit(completeStep),
   };
 }

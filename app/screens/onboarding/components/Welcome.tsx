@@ -29,12 +29,13 @@ export function Welcome({ onStart }: { onStart(): void }) {
   const isShortScreen = useWindowDimensions().height < SHORT_SCREEN_HEIGHT;
   return (
     <View className="flex-1" style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}>
-      <Gradient from="welcome-start" to="welcome-end" />
-      <ScrollView contentContainerClassName="grow px-4 pb-3 pt-2.5">
-        <View className="z-10 items-end">
+      {/* The plain button has a contrast of 4.5:1 on `welcome-start` only. */}
+      <Gradient from="welcome-end" to="welcome-start" />
+      <ScrollView contentContainerClassName="grow px-4 py-2">
+        <View className="items-end">
           <LanguageButton />
         </View>
-        <View className={`grow justify-center ${isShortScreen ? '-mt-6 gap-4' : 'gap-8'}`}>
+        <View className={`grow justify-center ${isShortScreen ? 'gap-3' : 'gap-8'}`}>
           <Animated.View entering={BRAND_ENTRANCE}>
             <View className="items-center">
               <View className={`rounded-full bg-blue-tint ${isShortScreen ? 'p-2' : 'mb-4 p-3.5'}`}>

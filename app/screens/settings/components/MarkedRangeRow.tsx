@@ -2,7 +2,8 @@ import { IconButton } from '../../../components/IconButton';
 import { ListRow } from '../../../components/ListRow';
 import { useLocalizer } from '../../../context/LocalizerContext';
 import { useToday } from '../../../context/TodayContext';
-import { countRangeDays, type MarkedList } from '../../../domain/calendar/markedDates';
+import type { MarkedList } from '../../../domain/calendar/markedDates';
+import { countCalendarDays } from '../../../domain/leave/leaveRecord';
 import { type DateRange, getWeekdayIndex, toDayIndex } from '../../../utils/isoDate';
 import { MARKED_LIST_STYLES } from '../markedListStyles';
 
@@ -17,7 +18,7 @@ export function MarkedRangeRow({ list, range, onRemove }: MarkedRangeRowProps) {
   const isPast = range.end < useToday();
   const { icon, accent } = MARKED_LIST_STYLES[list];
   const dates = formatDateRange(range);
-  const count = countRangeDays(range);
+  const count = countCalendarDays(range);
   const detail =
     count === 1
       ? getWeekdayName(getWeekdayIndex(toDayIndex(range.start)))

@@ -24,12 +24,12 @@ export function SchedulePreview({ schedule }: { schedule: WorkSchedule }) {
   const today = useToday();
   const start = addDays(today, -getWeekdayIndex(toDayIndex(today)));
   const range = { start, end: addDays(start, WEEK_COUNT * DAYS_PER_WEEK - 1) };
-  const dateOptions = { currentYear: getYear(today), showsWeekday: true };
+  const currentYear = getYear(today);
 
   return (
     <Card title={t('settings.schedule.previewTitle')}>
       <Text variant="footnote" color="muted">
-        {formatDateRange(range, dateOptions)}
+        {formatDateRange(range, { currentYear })}
       </Text>
       <View className="-mx-1 flex-row flex-wrap py-2">
         {WEEKDAYS.map((weekday, weekdayIndex) => (
@@ -47,7 +47,7 @@ export function SchedulePreview({ schedule }: { schedule: WorkSchedule }) {
         ))}
         {listDates(range).map((date) => {
           const workload = getScheduledWorkload(schedule, date);
-          const label = `${formatDate(date, dateOptions)}: ${t(`settings.schedule.workloads.${workload}`)}`;
+          const label = `${formatDate(date, { currentYear, showsWeekday: true })}: ${t(`settings.schedule.workloads.${workload}`)}`;
           return (
             <GridCell key={date} columnCount={DAYS_PER_WEEK}>
               <View accessible role="img" aria-label={label}>

@@ -5,7 +5,7 @@ import { useLocalizer } from '../../../context/LocalizerContext';
 import { type Workload, WORKLOADS } from '../../../domain/calendar/workSchedule';
 
 const WORKLOAD_STYLES = {
-  full: { backgroundClass: 'bg-blue-tint', color: 'blue-strong', icon: 'ellipse' },
+  full: { backgroundClass: 'bg-blue-soft', color: 'blue-strong', icon: 'ellipse' },
   half: { backgroundClass: 'bg-amber-tint', color: 'amber-strong', icon: 'contrast' },
   off: { backgroundClass: 'bg-gray-tint', color: 'gray-strong', icon: 'ellipse-outline' },
 } as const;

@@ -4,7 +4,6 @@ import { Card } from '../../../components/Card';
 import { Footnote } from '../../../components/Footnote';
 import { Text } from '../../../components/Text';
 import { useLocalizer } from '../../../context/LocalizerContext';
-import { useUserData } from '../../../context/StoreContext';
 import { useToday } from '../../../context/TodayContext';
 import { getNextPayday, type PaydayRule } from '../../../domain/payday/payday';
 import type { Profile } from '../../../domain/profile/profile';
@@ -39,7 +38,6 @@ function NextPaydayPreview({ rule }: { rule: PaydayRule }) {
 
 function PaydayFields() {
   const { t } = useLocalizer();
-  const hasStoredRule = useUserData((userData) => userData.profile.paydayRule !== null);
   const { field } = useController<PaydayValues, 'paydayRule'>({ name: 'paydayRule' });
   return (
     <>
@@ -51,10 +49,10 @@ function PaydayFields() {
       </Card>
       {field.value && <NextPaydayPreview rule={field.value} />}
       <Footnote>{t('settings.payday.note')}</Footnote>
-      {hasStoredRule && field.value && (
+      {field.value && (
         <Button
           label={t('settings.payday.clear')}
-          variant="plainDestructive"
+          variant="plain"
           size="small"
           onPress={() => field.onChange(null)}
         />

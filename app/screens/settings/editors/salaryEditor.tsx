@@ -9,6 +9,7 @@ import { useToday } from '../../../context/TodayContext';
 import { LIMITS } from '../../../domain/limits';
 import { findMinimumWage } from '../../../domain/payroll/minimumWage';
 import { getCurrentSalaryDate, setCurrentSalary } from '../../../domain/salary/currentSalary';
+import { calculateMinimumWageMultiple } from '../../../domain/salary/minimumWageHistory';
 import { findSalaryInEffect } from '../../../domain/salary/salaryEntry';
 import { allowBlank, createAmountSchema, parseField } from '../../../i18n/fieldSchemas';
 import { PreviewCard } from '../components/PreviewCard';
@@ -21,13 +22,15 @@ interface SalaryValues {
 function MinimumWagePreview({ amountText }: { amountText: string }) {
   const localizer = useLocalizer();
   const { t, formatMoney, formatNumber } = localizer;
-  const minimumWage = findMinimumWage(useToday());
+  const today = useToday();
+  const minimumWage = findMinimumWage(today);
   const netKurus = parseField(createAmountSchema(localizer), amountText).value;
-  if (!minimumWage || netKurus === null) return null;
+  const multiple = netKurus && calculateMinimumWageMultiple(netKurus, today);
+  if (!minimumWage || !multiple) return null;
   return (
     <PreviewCard
       label={t('settings.salary.minimumWageLabel')}
-      value={formatNumber(netKurus / minimumWage.netKurus)}
+      value={formatNumber(multiple)}
       unit={t('settings.salary.minimumWageUnit')}
       detail={t('settings.salary.minimumWage', { amount: formatMoney(minimumWage.netKurus) })}
     />

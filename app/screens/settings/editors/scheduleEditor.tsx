@@ -46,8 +46,10 @@ function ScheduleFields() {
   });
   const { kind, weekPattern, rotation } = field.value;
   const error = fieldState.error?.message;
-  const updateDraft = (changes: Partial<ScheduleDraft>) =>
+
+  function updateDraft(changes: Partial<ScheduleDraft>) {
     field.onChange({ ...field.value, ...changes });
+  }
 
   return (
     <>
