@@ -1,1 +1,77 @@
-export const letter = {} as const;
+export const letter = {
+  title: 'İzin dilekçesi',
+  share: 'Paylaş veya kaydet',
+  previewLabel: 'Dilekçe önizlemesi',
+  languageLabel: 'Dilekçe dili',
+  languages: { tr: 'Türkçe', en: 'İngilizce' },
+  editApplicant: 'Ad, unvan ve işvereni düzenle',
+  annualHint: 'Yıllık izin dilekçeni, izinden en az bir ay önce imzalayıp işverenine ver.',
+  hoursHint: 'İzin saatlerini çıktının üzerine elle yaz.',
+  shareFailure: 'PDF hazırlanamadı ya da paylaşılamadı.',
+  applicant: {
+    title: 'Dilekçe kimin adına?',
+    message: 'Bilgilerin yalnızca telefonunda, profilinde saklanır.',
+    submit: 'Kaydet ve dilekçeyi gör',
+  },
+  missing: {
+    title: 'Bu izin bulunamadı',
+    message: 'Kayıt silinmiş ya da bu tarihlerde iş günü kalmamış olabilir.',
+    action: 'Başka bir izin seç',
+  },
+  selection: {
+    title: 'Hangi izin için?',
+    emptyTitle: 'Önce bir izin ekle',
+    emptyMessage:
+      'Dilekçe, izninin tarihleriyle kendiliğinden yazılır. Bir izin ekle ya da tatil fırsatlarından birini seç.',
+  },
+  document: {
+    titles: {
+      annual: 'Yıllık Ücretli İzin Dilekçesi',
+      unpaid: 'Ücretsiz İzin Dilekçesi',
+      sick: 'Sağlık Raporu Bildirimi',
+      excuse: 'Mazeret İzni Dilekçesi',
+      hourly: 'Saatlik İzin Dilekçesi',
+    },
+    addressee: 'İnsan Kaynakları Birimine,',
+    introduction: 'İş yerinizde %{jobTitle} olarak çalışmaktayım.',
+    singleDate: '%{date} tarihinde',
+    startDate: '%{date} tarihinden başlayarak',
+    dateRange: '%{start} – %{end} tarihleri arasında (bu tarihler dâhil)',
+    halfDay: 'yarım gün',
+    requests: {
+      annual:
+        '%{period} %{duration} süreyle yıllık ücretli izinli sayılmamı ve bu sürenin yıllık izin hakkımdan düşülmesini talep ediyorum.',
+      unpaid:
+        'Kendi isteğimle, %{period} %{duration} süreyle ücretsiz izinli sayılmamı talep ediyorum. Bu süre için ücret ödenmeyeceğini biliyorum.',
+      sick: '%{period} %{duration} süreyle istirahat raporum bulunmaktadır. Bu sürede raporlu sayılmamı talep ediyorum.',
+      excuse:
+        '%{reason} nedeniyle, %{period} %{duration} süreyle mazeret izinli sayılmamı talep ediyorum.',
+      hourly: '%{period} %{duration} süreyle izinli sayılmamı talep ediyorum.',
+    },
+    reasons: {
+      marriage: 'Evliliğim',
+      adoption: 'Evlat edinmem',
+      bereavement: 'Yakınımın vefatı',
+      paternity: 'Eşimin doğum yapması',
+      other: 'Kişisel mazeretim',
+    },
+    uncountedDays:
+      'Bu tarihlere rastlayan hafta tatili ve tatil günleri izin süresine katılmamıştır.',
+    closing: 'Gereğini bilgilerinize saygılarımla arz ederim.',
+    sickReport: 'Ek: İstirahat raporu',
+    date: 'İzin tarihi',
+    firstDate: 'İlk izin günü',
+    lastDate: 'Son izin günü',
+    duration: 'İzin süresi',
+    returnDate: 'İşe başlama tarihi',
+    hours: 'İzin saatleri',
+    signature: 'İmza',
+    approval: 'İşveren Onayı',
+    approved: 'Uygundur',
+    rejected: 'Uygun değildir',
+    receipt: 'Teslim Alan',
+    officerName: 'Adı soyadı',
+    officerDate: 'Tarih',
+    officerSignature: 'İmza ve kaşe',
+  },
+} as const;

@@ -1,0 +1,49 @@
+import type { DateRange, IsoDate } from '../../utils/isoDate';
+import type { WorkCalendar } from '../calendar/workCalendar';
+import { calculateLeaveDays, findLeaveRange, getReturnDate } from '../leave/leaveDays';
+import { isHalfDayLeave } from '../leave/leaveDraft';
+import { countCalendarDays, type LeaveRecord } from '../leave/leaveRecord';
+
+type RequestedLeave = Pick<LeaveRecord, 'type' | 'excuseReason' | 'days' | 'hours'> & DateRange;
+
+/** The facts that a letter states. */
+export interface LeaveRequest extends RequestedLeave {
+  /** `null` for part of a day: the record does not say which hours, so the user writes them in. */
+  returnDate: IsoDate | null;
+  /** Whether annual leave spans rest days or holidays that `days` leaves out. */
+  hasUncountedDays: boolean;
+}
+
+/** Annual leave runs from its first to its last working day; other leave keeps its recorded dates. */
+export function createLeaveRequest(calendar: WorkCalendar, leave: RequestedLeave): LeaveRequest {
+  const { type, excuseReason, days, hours } = leave;
+  const { start, end } = (type === 'annual' && findLeaveRange(calendar, leave)) || leave;
+  const isPartOfDay = type === 'hourly' || isHalfDayLeave(calendar, leave);
+  return {
+    type,
+    excuseReason,
+    days,
+    hours,
+    start,
+    end,
+    returnDate: isPartOfDay ? null : getReturnDate(calendar, end),
+    hasUncountedDays:
+      type === 'annual' && start !== end && days < countCalendarDays({ start, end }),
+  };
+}
+
+/** For annual leave that has no record. Returns `null` when `range` holds no working day. */
+export function createAnnualLeaveRequest(
+  calendar: WorkCalendar,
+  range: DateRange,
+): LeaveRequest | null {
+  const days = calculateLeaveDays(calendar, range.start, range.end);
+  if (days === 0) return null;
+  return createLeaveRequest(calendar, {
+    ...range,
+    type: 'annual',
+    excuseReason: null,
+    hours: null,
+    days,
+  });
+}
