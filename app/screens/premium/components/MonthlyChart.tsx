@@ -54,7 +54,12 @@ export function MonthlyChart({ title, series, formatValue }: MonthlyChartProps) 
         unit={formatMonth(selectedPoint.month)}
         color="primary"
       />
-      <View onLayout={handleLayout} className="-mx-2" style={{ height: CHART_HEIGHT }}>
+      <View
+        testID="monthly-chart"
+        onLayout={handleLayout}
+        className="-mx-2"
+        style={{ height: CHART_HEIGHT }}
+      >
         {width > 0 && (
           <LineChart
             data={data}
