@@ -61,6 +61,11 @@ describe('accepted files', () => {
     expect(parseText(text).userData).toEqual(backupV1.data);
   });
 
+  test('a time with a UTC offset is accepted', () => {
+    const text = createBackupText(({ data }) => (data.createdAt = '2026-09-05T12:00:00+03:00'));
+    expect(parseText(text).userData.createdAt).toBe('2026-09-05T12:00:00+03:00');
+  });
+
   test('a raw export, which has no export time, opens', () => {
     const text = createBackupText((backup) => delete backup.exportedAt);
     expect(parseText(text)).toEqual({ userData: backupV1.data, exportedAt: null });

@@ -103,10 +103,9 @@ export const backup: Translation<typeof source> = {
   privacy: {
     title: 'Privacy',
     headline: 'Your data stays on your phone',
-    summary: 'We cannot see your salary, leave or payments. None of it is sent to us.',
+    summary: 'Arife has no server. We cannot see your salary, leave or payments.',
     promises: {
       account: 'No account',
-      server: 'No server',
       ads: 'No ads',
       tracking: 'No tracking',
     },
@@ -123,7 +122,7 @@ export const backup: Translation<typeof source> = {
     cloud: {
       title: 'No copy in the cloud',
       message:
-        'Your data is left out of iCloud and Google backups, and removing the app deletes it. Export a backup in Settings before you change phones.',
+        'Your data is left out of your phone’s cloud backup, and removing the app deletes it. Export a backup in Settings before you change phones.',
     },
     files: {
       title: 'Files that you share',
@@ -133,12 +132,12 @@ export const backup: Translation<typeof source> = {
     rates: {
       title: 'Currency and gold rates',
       message:
-        'Rates are downloaded from the central bank (tcmb.gov.tr). The request holds nothing that you entered; like any website, the bank sees your IP address.',
+        'Rates are downloaded from the central bank (tcmb.gov.tr). Your name and amounts are never sent. The bank sees your IP address and which day’s rates are requested; for the payday summary, those are your paydays.',
     },
     billing: {
       title: 'Premium',
       message:
-        'The app contacts the App Store or Google Play for prices, purchases and your subscription status. Your payment details never reach Arife.',
+        'The app contacts your app store for prices, purchases and your subscription status. Your payment details never reach Arife.',
     },
     calendar: {
       title: 'Calendar',
@@ -156,12 +155,12 @@ export const backup: Translation<typeof source> = {
     version: 'Version %{version}',
     story:
       'An “arife” is the half day before a holiday. This app turns those half days into long breaks, and keeps your leave, salary and payments in one place.',
-    sources: 'Data sources',
+    sources: 'Reference data',
     sourcesSubtitle: 'Holidays, minimum wage, tax, inflation and rates',
     privacySubtitle: 'No account, ads or tracking',
     disclaimerTitle: 'Calculations are for information only',
     disclaimer:
       'They are not legal or financial advice, and your contract or payslip can give a different result. Arife is not affiliated with any public body.',
-    credits: 'Typeface: Inter (SIL Open Font License). Icons: Ionicons (MIT).',
+    credits: 'Typeface: Inter (OFL) · Icons: Ionicons (MIT)',
   },
 };

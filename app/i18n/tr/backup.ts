@@ -33,7 +33,7 @@ export const backup = {
     leaveRecords: 'İzin kayıtları',
     salaryEntries: 'Maaş kayıtları',
     paymentReminders: 'Ödeme hatırlatıcıları',
-    markedDates: 'Şirket tatilleri ve kapalı günler',
+    markedDates: 'Şirket tatilleri ve izin alamadığın günler',
   },
   refusal: {
     title: 'Yedek açılamadı',
@@ -100,10 +100,9 @@ export const backup = {
   privacy: {
     title: 'Gizlilik',
     headline: 'Verilerin telefonunda kalır',
-    summary: 'Maaşını, izinlerini ve ödemelerini biz göremeyiz; hiçbiri bize gönderilmez.',
+    summary: 'Arife’nin sunucusu yok. Maaşını, izinlerini ve ödemelerini biz göremeyiz.',
     promises: {
       account: 'Hesap yok',
-      server: 'Sunucu yok',
       ads: 'Reklam yok',
       tracking: 'Takip yok',
     },
@@ -120,7 +119,7 @@ export const backup = {
     cloud: {
       title: 'Buluta kopyalanmaz',
       message:
-        'Verilerin iCloud ve Google yedeklerine girmez, uygulamayı kaldırınca silinir. Telefon değiştirmeden önce Ayarlar’dan yedek al.',
+        'Verilerin telefonunun bulut yedeğine girmez, uygulamayı kaldırınca silinir. Telefon değiştirmeden önce Ayarlar’dan yedek al.',
     },
     files: {
       title: 'Paylaştığın dosyalar',
@@ -130,12 +129,12 @@ export const backup = {
     rates: {
       title: 'Döviz ve altın kurları',
       message:
-        'Kurlar Merkez Bankası’ndan (tcmb.gov.tr) indirilir. İstekte girdiğin hiçbir bilgi yer almaz; banka, her site gibi IP adresini görür.',
+        'Kurlar Merkez Bankası’ndan (tcmb.gov.tr) indirilir. Adın ve tutarların gönderilmez. Banka, IP adresini ve hangi günün kurunun istendiğini görür; maaş günü özetinde bunlar maaş günlerindir.',
     },
     billing: {
       title: 'Premium',
       message:
-        'Fiyatlar, satın alma ve abonelik durumu için App Store ya da Google Play’e bağlanılır. Ödeme bilgilerin Arife’ye ulaşmaz.',
+        'Fiyatlar, satın alma ve abonelik durumu için uygulama mağazasına bağlanılır. Ödeme bilgilerin Arife’ye ulaşmaz.',
     },
     calendar: {
       title: 'Takvim',
@@ -153,12 +152,12 @@ export const backup = {
     version: 'Sürüm %{version}',
     story:
       'Arife, bayramdan önceki yarım gündür. Bu uygulama o yarım günleri uzun tatillere çevirir; iznini, maaşını ve ödemelerini tek yerde toplar.',
-    sources: 'Veri kaynakları',
+    sources: 'Referans verileri',
     sourcesSubtitle: 'Tatiller, asgari ücret, vergi, enflasyon ve kurlar',
     privacySubtitle: 'Hesap, reklam ve takip yok',
     disclaimerTitle: 'Hesaplamalar bilgi amaçlıdır',
     disclaimer:
       'Hukuki ya da mali danışmanlık yerine geçmez; sözleşmen ve bordron farklı sonuç verebilir. Arife hiçbir kamu kurumuna bağlı değildir.',
-    credits: 'Yazı tipi: Inter (SIL Open Font License). Simgeler: Ionicons (MIT).',
+    credits: 'Yazı tipi: Inter (OFL) · Simgeler: Ionicons (MIT)',
   },
 } as const;

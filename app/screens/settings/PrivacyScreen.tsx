@@ -9,7 +9,7 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import { Text } from '../../components/Text';
 import { useLocalizer } from '../../context/LocalizerContext';
 
-const PROMISES = ['account', 'server', 'ads', 'tracking'] as const;
+const PROMISES = ['account', 'ads', 'tracking'] as const;
 
 const GROUPS = [
   {
