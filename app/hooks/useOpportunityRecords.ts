@@ -25,7 +25,7 @@ export function useOpportunityRecords(opportunities: readonly Opportunity[]): {
   const updateUserData = useUpdateUserData();
   const calendar = useWorkCalendar();
   const calculateBalance = useBalanceCalculator();
-  const { hasEvent, syncEvent, removeEvent } = useLeaveEvents();
+  const { syncEvent } = useLeaveEvents();
   const records = useUserData(({ leaveRecords }) => leaveRecords);
   const missingOpportunities = useMemo(
     () =>
@@ -42,14 +42,12 @@ export function useOpportunityRecords(opportunities: readonly Opportunity[]): {
     return otherRecord ? t('leave.overlap', { dates: formatDateRange(otherRecord) }) : null;
   }
 
-  async function undoAddition(newRecords: LeaveRecord[]) {
+  /** An event that was saved before the addition stays in the calendar. */
+  function undoAddition(newRecords: LeaveRecord[]) {
     const newIds = new Set(newRecords.map(({ id }) => id));
-    const isSaved = await updateUserData(({ leaveRecords }) => ({
+    return updateUserData(({ leaveRecords }) => ({
       leaveRecords: leaveRecords.filter(({ id }) => !newIds.has(id)),
     }));
-    if (!isSaved) return;
-    // `hasEvent` dates from before the addition, so an event that was saved earlier stays.
-    await Promise.all(newRecords.filter((record) => !hasEvent(record)).map(removeEvent));
   }
 
   const [addToMyLeave] = useExclusiveAction(async () => {

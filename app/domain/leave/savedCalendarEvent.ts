@@ -32,7 +32,7 @@ export function getEventRange(calendar: WorkCalendar, leave: EventLeave): DateRa
 
 /**
  * Returns the event that is linked to `leave`. Failing that, annual leave takes an event on the same
- * dates that no active record in `records` is linked to.
+ * dates, unless that event belongs to other leave in `records`.
  */
 export function findSavedEvent(
   calendar: WorkCalendar,
@@ -44,10 +44,10 @@ export function findSavedEvent(
   );
   if (linkedEvent || !isActiveAnnualLeave(leave)) return linkedEvent;
   const { start, end } = getEventRange(calendar, leave);
-  return events.find(
-    (event) =>
-      event.start === start &&
-      event.end === end &&
-      !records.some(({ id, status }) => id === event.recordId && status !== 'cancelled'),
-  );
+  return events.find((event) => {
+    if (event.start !== start || event.end !== end) return false;
+    const owner = records.find(({ id, status }) => id === event.recordId && status !== 'cancelled');
+    // An opportunity can get its record while its event is waiting to be saved.
+    return !owner || (leave.id === undefined && owner.type === 'annual');
+  });
 }

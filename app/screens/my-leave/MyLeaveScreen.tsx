@@ -6,7 +6,6 @@ import { CardSegment } from '../../components/CardSegment';
 import { ChipGroup } from '../../components/ChipGroup';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
-import { Notice } from '../../components/Notice';
 import { ListScreen } from '../../components/Screen';
 import { TabHeader } from '../../components/ScreenHeader';
 import { SectionTitle } from '../../components/SectionTitle';
@@ -19,6 +18,7 @@ import type { IsoDate } from '../../utils/isoDate';
 import { BalanceCard } from './components/BalanceCard';
 import { HireDatePrompt } from './components/HireDatePrompt';
 import { LeaveRecordRow } from './components/LeaveRecordRow';
+import { OverdraftNotice } from './components/OverdraftNotice';
 
 const FILTERS = ['all', ...LEAVE_TYPES] as const;
 type Filter = (typeof FILTERS)[number];
@@ -58,12 +58,7 @@ export function MyLeaveScreen() {
   const summary = (
     <View className="gap-3 pb-3">
       {balance ? <BalanceCard balance={balance} /> : <HireDatePrompt />}
-      {balance && balance.remainingDays < 0 && (
-        <Notice
-          tone="warning"
-          message={t('leave.balance.negative', { count: -balance.remainingDays })}
-        />
-      )}
+      {balance && balance.remainingDays < 0 && <OverdraftNotice balance={balance} />}
       {hasRecords && (
         <ChipGroup
           label={t('leave.list.filterLabel')}

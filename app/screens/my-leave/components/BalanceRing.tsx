@@ -26,9 +26,9 @@ export function BalanceRing({ slices, value, unit, valueColor }: BalanceRingProp
     <View className="-m-2">
       <View aria-hidden pointerEvents="none">
         <DonutChart
-          data={visibleSlices}
+          data={visibleSlices.map(({ size, color }) => ({ size, color: colors[color] }))}
           valueKey="size"
-          colors={visibleSlices.map(({ color }) => colors[color])}
+          colorKey="color"
           width={CHART_SIZE}
           height={CHART_SIZE}
           innerRadiusRatio={0.78}

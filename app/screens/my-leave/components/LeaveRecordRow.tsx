@@ -30,6 +30,7 @@ export function LeaveRecordRow({
   const refundDays = balance?.sickRefunds.get(record.id);
 
   const subtitleLines = [formatDateRange(record, { currentYear: getYear(today) })];
+  if (record.hours !== null) subtitleLines.push(t('common.dayCount', { count: record.days }));
   if (record.excuseReason && record.excuseReason !== 'other')
     subtitleLines.push(t(`leave.excuseReasons.${record.excuseReason}`));
   if (refundDays) subtitleLines.push(t('leave.list.sickRefund', { count: refundDays }));

@@ -1,4 +1,4 @@
-import { Controller } from 'react-hook-form';
+import { Controller, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { Card } from '../../../components/Card';
 import { bindField } from '../../../components/form/bindField';
@@ -22,6 +22,8 @@ import type { Localizer } from '../../../i18n/localizer';
 import type { IsoDate } from '../../../utils/isoDate';
 import type { LeaveForm } from './useLeaveForm';
 
+const MARK_DIRTY = { shouldDirty: true };
+
 function formatProblem({ t, formatDateRange }: Localizer, problem: DraftProblem): string {
   switch (problem.cause) {
     case 'overlap':
@@ -43,6 +45,7 @@ export function LeaveFields({ form: { control, setValue, draft, result } }: { fo
   const localizer = useLocalizer();
   const { t } = localizer;
   const calendar = useWorkCalendar();
+  const excuseReason = useWatch({ control, name: 'excuseReason' });
   const isHourly = draft.type === 'hourly';
 
   const getDateError = (field: DraftProblem['field']) =>
@@ -50,8 +53,8 @@ export function LeaveFields({ form: { control, setValue, draft, result } }: { fo
 
   function changeStart(date: IsoDate) {
     // The last day follows until the user sets a range.
-    if (draft.start === draft.end || date > draft.end) setValue('end', date, { shouldDirty: true });
-    setValue('start', date, { shouldDirty: true });
+    if (draft.start === draft.end || date > draft.end) setValue('end', date, MARK_DIRTY);
+    setValue('start', date, MARK_DIRTY);
   }
 
   function formatExcuseLength(reason: ExcuseReason) {
@@ -63,32 +66,22 @@ export function LeaveFields({ form: { control, setValue, draft, result } }: { fo
 
   return (
     <Card className="gap-3">
-      <Controller
-        control={control}
-        name="type"
-        render={(controller) => (
-          <SelectField
-            {...bindField(controller)}
-            label={t('leave.form.type')}
-            options={LEAVE_TYPES.map((value) => ({ value, label: t(`leave.types.${value}`) }))}
-          />
-        )}
+      <SelectField
+        label={t('leave.form.type')}
+        options={LEAVE_TYPES.map((value) => ({ value, label: t(`leave.types.${value}`) }))}
+        value={draft.type}
+        onChange={(type) => setValue('type', type, MARK_DIRTY)}
       />
       {draft.type === 'excuse' && (
-        <Controller
-          control={control}
-          name="excuseReason"
-          render={(controller) => (
-            <SelectField
-              {...bindField(controller)}
-              label={t('leave.form.excuseReason')}
-              options={EXCUSE_REASONS.map((value) => ({
-                value,
-                label: t(`leave.excuseReasons.${value}`),
-              }))}
-              hint={formatExcuseLength(controller.field.value)}
-            />
-          )}
+        <SelectField
+          label={t('leave.form.excuseReason')}
+          options={EXCUSE_REASONS.map((value) => ({
+            value,
+            label: t(`leave.excuseReasons.${value}`),
+          }))}
+          value={excuseReason}
+          onChange={(reason) => setValue('excuseReason', reason, MARK_DIRTY)}
+          hint={formatExcuseLength(excuseReason)}
         />
       )}
       <DateField
@@ -115,7 +108,7 @@ export function LeaveFields({ form: { control, setValue, draft, result } }: { fo
         <DateField
           label={t('leave.form.end')}
           value={draft.end}
-          onChange={(date) => setValue('end', date, { shouldDirty: true })}
+          onChange={(date) => setValue('end', date, MARK_DIRTY)}
           error={getDateError('end')}
         />
       )}
@@ -124,7 +117,7 @@ export function LeaveFields({ form: { control, setValue, draft, result } }: { fo
           <SwitchRow
             title={t('leave.form.halfDay')}
             value={draft.isHalfDay}
-            onChange={(isHalfDay) => setValue('isHalfDay', isHalfDay, { shouldDirty: true })}
+            onChange={(isHalfDay) => setValue('isHalfDay', isHalfDay, MARK_DIRTY)}
           />
         </View>
       )}

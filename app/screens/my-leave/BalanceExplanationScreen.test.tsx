@@ -1,0 +1,22 @@
+import { screen } from '@testing-library/react-native';
+import { renderWithLeave } from '../../../test/leaveActions';
+
+test('lists the next credit and each tracked one', async () => {
+  await renderWithLeave({
+    route: 'BalanceExplanation',
+    leaveTracking: { enteredOn: '2026-01-15', correctionDays: 0 },
+  });
+  expect(screen.getAllByText(/^Year \d+ ·/).map(({ props }) => props.children)).toEqual([
+    'Year 8 · 2 September 2027',
+    'Year 7 · 2 September 2026',
+    'Year 6 · 2 September 2025',
+  ]);
+});
+
+test('names the rule and the article of a credit', async () => {
+  await renderWithLeave({
+    route: 'BalanceExplanation',
+    profile: { hireDate: '2024-03-01', birthDate: '1977-03-01' },
+  });
+  expect(screen.getByText('At least 20 days by age · Labour Law art. 53')).toBeOnTheScreen();
+});
