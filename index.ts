@@ -1,0 +1,11 @@
+import { registerRootComponent } from 'expo';
+import { preventAutoHideAsync } from 'expo-splash-screen';
+import { createElement } from 'react';
+import { App } from './app/App';
+import { createDeviceServices } from './app/services/deviceServices';
+
+void preventAutoHideAsync();
+
+const services = createDeviceServices();
+
+registerRootComponent(() => createElement(App, { services }));
