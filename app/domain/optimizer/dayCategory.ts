@@ -24,6 +24,10 @@ export function getDayCategory(day: CalendarDay, isOnLeave: boolean): DayCategor
   return day.kind;
 }
 
+export function isLeaveCategory(category: DayCategory): boolean {
+  return category === 'leave' || category === 'halfLeave';
+}
+
 export function categorizeDays(
   calendar: WorkCalendar,
   range: DateRange,

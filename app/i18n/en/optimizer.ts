@@ -46,7 +46,6 @@ export const optimizer: Translation<typeof source> = {
   ranking: {
     options: 'Options: %{name}',
     alternatives: 'Dates for the same leave: %{name}',
-    showMore: { one: 'Show %{count} more option', other: 'Show %{count} more options' },
     ordinaryHeading: 'Without a holiday',
     schoolCalendarEnd:
       'The school calendar is known up to %{date}. Later school holidays are not in the app yet.',
@@ -87,11 +86,10 @@ export const optimizer: Translation<typeof source> = {
     deadlinePassedMessage:
       'Annual leave is requested in writing at least a month ahead. Your employer may still agree, so send your letter soon.',
     returnDateBooked: 'You have other leave booked on the return date, so you go back after that.',
+    schoolBreak: 'School holiday',
     add: 'Add to My Leave',
     added: 'In My Leave',
     openMyLeave: 'Open My Leave',
-    saveToCalendar: 'Save to calendar',
-    savedToCalendar: 'In your calendar',
     makeLetter: 'Make letter',
     shareImage: 'Share image',
   },

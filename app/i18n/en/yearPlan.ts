@@ -20,7 +20,7 @@ export const yearPlan: Translation<typeof source> = {
     other: '%{count} breaks · longest %{longestDays} days',
   },
   share: 'Share the plan as an image',
-  plannedAround: 'This plan comes on top of the upcoming leave in My Leave.',
+  plannedAround: 'This plan comes on top of your booked leave.',
   overBalance: {
     one: 'This plan takes %{count} day more than you have left.',
     other: 'This plan takes %{count} days more than you have left.',
@@ -29,7 +29,10 @@ export const yearPlan: Translation<typeof source> = {
   restInBreak: 'Part of a break',
   breaks: 'Your breaks',
   dayUnit: 'days',
-  breakSummary: { one: '%{name} · %{count} leave day', other: '%{name} · %{count} leave days' },
+  breakSummary: {
+    one: '%{name} · %{count}\u00A0leave\u00A0day',
+    other: '%{name} · %{count}\u00A0leave\u00A0days',
+  },
   addAll: 'Add all to My Leave',
   exclude: 'Remove from the plan: %{dates}',
   excludedToast: 'Removed from the plan: %{dates}',

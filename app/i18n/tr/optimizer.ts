@@ -37,7 +37,6 @@ export const optimizer = {
   ranking: {
     options: 'Seçenekler: %{name}',
     alternatives: 'Aynı izinle seçebileceğin tarihler: %{name}',
-    showMore: '%{count} seçenek daha göster',
     ordinaryHeading: 'Bayram beklemeden',
     schoolCalendarEnd:
       'Okul takviminde bilinen son gün: %{date}. Sonraki okul tatilleri henüz uygulamada yok.',
@@ -73,11 +72,10 @@ export const optimizer = {
     deadlinePassedMessage:
       'Yıllık izin en az bir ay önceden yazılı istenir. Süre geçse de işverenin kabul edebilir; dilekçeni bekletme.',
     returnDateBooked: 'Dönüş gününde kayıtlı başka bir iznin var; işe ondan sonra dönersin.',
+    schoolBreak: 'Okul tatili',
     add: 'İzinlerime ekle',
     added: 'İzinlerinde kayıtlı',
     openMyLeave: 'İzinlerime git',
-    saveToCalendar: 'Takvime kaydet',
-    savedToCalendar: 'Takvimde kayıtlı',
     makeLetter: 'Dilekçe hazırla',
     shareImage: 'Görsel paylaş',
   },

@@ -31,7 +31,7 @@ export function OpportunityDetailScreen({ navigation, route }: ScreenProps<'Oppo
     >
       <OpportunityHero opportunity={opportunity} />
       <OpportunityCalendar calendar={calendar} opportunity={opportunity} returnDate={returnDate} />
-      <OpportunityDates calendar={calendar} leaveRange={leaveRange} returnDate={returnDate} />
+      <OpportunityDates calendar={calendar} opportunity={opportunity} returnDate={returnDate} />
       <CalendarNotice saving={calendarSaving} />
       <QuickActions
         actions={[

@@ -17,7 +17,8 @@ import type { Localizer } from '../../../i18n/localizer';
 import { Stepper } from './Stepper';
 
 const BUDGET_RANGE = { minimum: MINIMUM_BUDGET_DAYS, maximum: MAXIMUM_BUDGET_DAYS };
-const INPUT_STYLE: TextStyle = { textAlign: 'center' };
+/** The border shows the focus. */
+const INPUT_STYLE: TextStyle = { textAlign: 'center', outlineWidth: 0, outlineStyle: 'solid' };
 
 function createBudgetSchema(localizer: Localizer) {
   return createNumberSchema(localizer, BUDGET_RANGE).refine(
@@ -111,7 +112,7 @@ export function BudgetCard({ budgetDays, remainingDays, onChange }: BudgetCardPr
             allowFontScaling={false}
             onChangeText={handleChangeText}
             onBlur={handleBlur}
-            className={`h-11 w-[62px] rounded-xl border p-0 font-bold text-[22px] text-foreground ${error === undefined ? 'border-border' : 'border-danger'}`}
+            className={`h-11 w-[62px] rounded-xl border p-0 font-bold text-[22px] text-foreground ${error === undefined ? 'border-border focus:border-primary' : 'border-danger focus:border-danger'}`}
             style={INPUT_STYLE}
           />
         </Stepper>

@@ -6,6 +6,7 @@ import { useLocalizer } from '../../../context/LocalizerContext';
 import { useToday } from '../../../context/TodayContext';
 import type { OptimizerSettings } from '../../../domain/optimizer/optimizerSettings';
 import { listPlanningYears } from '../../../domain/optimizer/planningYears';
+import { useIsNarrowScreen } from '../hooks/useIsNarrowScreen';
 import type { UpdateSettings } from '../hooks/useOptimizerSettings';
 import { OptionsButton } from './OptionsButton';
 
@@ -32,11 +33,12 @@ export function OptimizerHeader({
   onViewChange,
 }: OptimizerHeaderProps) {
   const { t } = useLocalizer();
+  const isNarrow = useIsNarrowScreen();
   const years = listPlanningYears(useToday());
   return (
     <>
       <TabHeader
-        title={t('optimizer.title')}
+        title={t(isNarrow ? 'common.tabs.optimizer' : 'optimizer.title')}
         actions={
           <>
             <DropdownPill

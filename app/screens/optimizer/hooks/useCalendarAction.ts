@@ -10,7 +10,7 @@ export function useCalendarAction(
   const { t } = useLocalizer();
   const saving = useCalendarSaving(opportunities);
   const action = {
-    label: t(`optimizer.detail.${saving.isSaved ? 'savedToCalendar' : 'saveToCalendar'}`),
+    label: t(saving.isSaved ? 'calendarEvents.isSaved' : 'calendarEvents.save'),
     icon: saving.isSaved ? 'checkmark-circle' : 'calendar-outline',
     onPress: saving.saveToCalendar,
   } as const;

@@ -4,20 +4,28 @@ import { ValueRow } from '../../../../components/ValueRow';
 import { useLocalizer } from '../../../../context/LocalizerContext';
 import { useToday } from '../../../../context/TodayContext';
 import type { WorkCalendar } from '../../../../domain/calendar/workCalendar';
-import { categorizeDays, groupIntoSegments } from '../../../../domain/optimizer/dayCategory';
-import { getRequestDeadline } from '../../../../domain/optimizer/opportunity';
-import { type DateRange, getYear, type IsoDate, toDayIndex } from '../../../../utils/isoDate';
+import {
+  categorizeDays,
+  groupIntoSegments,
+  isLeaveCategory,
+} from '../../../../domain/optimizer/dayCategory';
+import { getRequestDeadline, type Opportunity } from '../../../../domain/optimizer/opportunity';
+import { getYear, type IsoDate, toDayIndex } from '../../../../utils/isoDate';
 
 /** With more segments, the first and last leave date are easier to read than the list. */
 const MAXIMUM_SEGMENT_COUNT = 3;
 
 interface OpportunityDatesProps {
   calendar: WorkCalendar;
-  leaveRange: DateRange;
+  opportunity: Opportunity;
   returnDate: IsoDate;
 }
 
-export function OpportunityDates({ calendar, leaveRange, returnDate }: OpportunityDatesProps) {
+export function OpportunityDates({
+  calendar,
+  opportunity: { leaveRange, schoolBreak },
+  returnDate,
+}: OpportunityDatesProps) {
   const { t, formatDate, formatDateRange } = useLocalizer();
   const today = useToday();
   const currentYear = getYear(today);
@@ -27,7 +35,7 @@ export function OpportunityDates({ calendar, leaveRange, returnDate }: Opportuni
 
   function formatLeaveDates() {
     const segments = groupIntoSegments(categorizeDays(calendar, leaveRange, leaveRange)).filter(
-      ({ category }) => category === 'leave' || category === 'halfLeave',
+      ({ category }) => isLeaveCategory(category),
     );
     if (segments.length > MAXIMUM_SEGMENT_COUNT)
       return formatDateRange(leaveRange, { currentYear });
@@ -56,6 +64,13 @@ export function OpportunityDates({ calendar, leaveRange, returnDate }: Opportuni
           }
           color={hasDeadlinePassed ? 'amber-strong' : 'foreground'}
         />
+        {schoolBreak && (
+          <ValueRow
+            label={t('optimizer.detail.schoolBreak')}
+            value={t(`holidays.schoolBreaks.${schoolBreak.kind}`)}
+            color="violet-strong"
+          />
+        )}
       </RowGroup>
       {hasDeadlinePassed && (
         <Notice tone="warning" icon="time" message={t('optimizer.detail.deadlinePassedMessage')} />

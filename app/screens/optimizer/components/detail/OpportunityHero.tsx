@@ -11,7 +11,7 @@ import { describeExchange } from '../../breakText';
 
 function HeroFigure({ value, unit }: { value: string; unit: string }) {
   return (
-    <View>
+    <View className="items-center">
       <Text variant="display" color="on-brand">
         {value}
       </Text>
@@ -26,7 +26,7 @@ export function OpportunityHero({ opportunity }: { opportunity: Opportunity }) {
   const localizer = useLocalizer();
   const currentYear = getYear(useToday());
   const { t, formatNumber, formatDateRange } = localizer;
-  const { leaveDays, daysOff, schoolBreak } = opportunity;
+  const { leaveDays, daysOff } = opportunity;
   return (
     <HeroCard className="flex-row flex-wrap items-center justify-between gap-3">
       <View
@@ -44,16 +44,11 @@ export function OpportunityHero({ opportunity }: { opportunity: Opportunity }) {
         </View>
         <HeroFigure value={String(daysOff)} unit={t('optimizer.daysOffUnit')} />
       </View>
-      <View className="shrink items-start gap-1.5">
-        <Pill accent="onBrand" label={formatDateRange(opportunity, { currentYear })} />
-        {schoolBreak && (
-          <Pill
-            accent="onBrand"
-            icon="school-outline"
-            label={t(`holidays.schoolBreaks.${schoolBreak.kind}`)}
-          />
-        )}
-      </View>
+      <Pill
+        accent="onBrand"
+        className="shrink"
+        label={formatDateRange(opportunity, { currentYear })}
+      />
     </HeroCard>
   );
 }

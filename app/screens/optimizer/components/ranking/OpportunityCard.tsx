@@ -10,7 +10,6 @@ import type { OpportunityGroup } from '../../../../domain/optimizer/opportunitie
 import type { Opportunity } from '../../../../domain/optimizer/opportunity';
 import { getYear } from '../../../../utils/isoDate';
 import { describeExchange, formatExchange, getBreakName } from '../../breakText';
-import { SchoolBreakPill } from '../SchoolBreakPill';
 import { OpportunityChips } from './OpportunityChips';
 import { OpportunitySummary } from './OpportunitySummary';
 
@@ -48,40 +47,33 @@ function OpportunityCardContent({ group, calendar }: OpportunityCardProps) {
       {group.kind === 'ordinary' && (
         <SectionTitle>{t('optimizer.ranking.ordinaryHeading')}</SectionTitle>
       )}
-      <Card padding="none">
+      <Card padding="none" className="pb-1.5">
         <OpportunitySummary
           name={name}
           dates={formatDates(selected)}
           opportunity={selected}
           calendar={calendar}
         />
-        <View className="px-4 pb-1.5">
-          <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+        <OpportunityChips
+          label={t('optimizer.ranking.options', { name })}
+          opportunities={options}
+          getText={(option) => formatExchange(localizer, option)}
+          getAccessibilityLabel={(option) => describeExchange(localizer, option)}
+          {...selection}
+        />
+        {alternatives.length > 1 && (
+          <>
+            <View className="px-4 py-1">
+              <Divider />
+            </View>
             <OpportunityChips
-              label={t('optimizer.ranking.options', { name })}
-              opportunities={options}
-              getText={(option) => formatExchange(localizer, option)}
-              getAccessibilityLabel={(option) => describeExchange(localizer, option)}
+              label={t('optimizer.ranking.alternatives', { name })}
+              opportunities={alternatives}
+              getText={formatDates}
               {...selection}
             />
-            {selected.schoolBreak && (
-              <View className="py-2">
-                <SchoolBreakPill schoolBreak={selected.schoolBreak} />
-              </View>
-            )}
-          </View>
-          {alternatives.length > 1 && (
-            <View className="gap-1 pt-1">
-              <Divider />
-              <OpportunityChips
-                label={t('optimizer.ranking.alternatives', { name })}
-                opportunities={alternatives}
-                getText={formatDates}
-                {...selection}
-              />
-            </View>
-          )}
-        </View>
+          </>
+        )}
       </Card>
     </View>
   );

@@ -1,33 +1,7 @@
-import { type PropsWithChildren, useState } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { Text } from '../../../../components/Text';
-import { Touchable, type TouchableProps } from '../../../../components/Touchable';
-import { useLocalizer } from '../../../../context/LocalizerContext';
+import { Touchable } from '../../../../components/Touchable';
 import type { Opportunity } from '../../../../domain/optimizer/opportunity';
-
-const COLLAPSED_CHIP_COUNT = 3;
-
-function Chip({
-  isSelected,
-  children,
-  ...props
-}: PropsWithChildren<TouchableProps & { isSelected?: boolean }>) {
-  return (
-    <Touchable hasHaptic className="min-h-11 min-w-11 justify-center" {...props}>
-      <View
-        className={`items-center rounded-full border px-2.5 py-1.5 ${isSelected ? 'border-primary bg-blue-tint' : 'border-transparent bg-gray-tint'}`}
-      >
-        <Text
-          variant="footnote"
-          weight="semibold"
-          color={isSelected ? 'blue-strong' : 'gray-strong'}
-        >
-          {children}
-        </Text>
-      </View>
-    </Touchable>
-  );
-}
 
 interface OpportunityChipsProps {
   label: string;
@@ -38,7 +12,7 @@ interface OpportunityChipsProps {
   onSelect(opportunity: Opportunity): void;
 }
 
-/** Selects one of `opportunities`. A long list starts collapsed, with the selected chip visible. */
+/** Selects one of `opportunities`. It is quieter than a `ChipGroup`, whose fill means leave here. */
 export function OpportunityChips({
   label,
   opportunities,
@@ -47,34 +21,40 @@ export function OpportunityChips({
   getAccessibilityLabel,
   onSelect,
 }: OpportunityChipsProps) {
-  const { t } = useLocalizer();
-  const [isExpanded, setIsExpanded] = useState(false);
-  const visibleOpportunities = opportunities.filter(
-    ({ id }, index) => isExpanded || index < COLLAPSED_CHIP_COUNT || id === selectedId,
-  );
-  const hiddenCount = opportunities.length - visibleOpportunities.length;
   return (
-    <View role="radiogroup" aria-label={label} className="shrink flex-row flex-wrap gap-x-1.5">
-      {visibleOpportunities.map((opportunity) => (
-        <Chip
-          key={opportunity.id}
-          role="radio"
-          aria-label={getAccessibilityLabel?.(opportunity)}
-          aria-checked={opportunity.id === selectedId}
-          isSelected={opportunity.id === selectedId}
-          onPress={() => onSelect(opportunity)}
-        >
-          {getText(opportunity)}
-        </Chip>
-      ))}
-      {hiddenCount > 0 && (
-        <Chip
-          aria-label={t('optimizer.ranking.showMore', { count: hiddenCount })}
-          onPress={() => setIsExpanded(true)}
-        >
-          +{hiddenCount}
-        </Chip>
-      )}
-    </View>
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+    >
+      <View role="radiogroup" aria-label={label} className="flex-row gap-1.5 px-4">
+        {opportunities.map((opportunity) => {
+          const isSelected = opportunity.id === selectedId;
+          return (
+            <Touchable
+              key={opportunity.id}
+              role="radio"
+              aria-label={getAccessibilityLabel?.(opportunity)}
+              aria-checked={isSelected}
+              hasHaptic
+              onPress={() => onSelect(opportunity)}
+              className="min-h-11 justify-center"
+            >
+              <View
+                className={`rounded-full border px-2.5 py-1.5 ${isSelected ? 'border-primary bg-blue-tint' : 'border-transparent bg-gray-tint'}`}
+              >
+                <Text
+                  variant="footnote"
+                  weight="semibold"
+                  color={isSelected ? 'blue-strong' : 'gray-strong'}
+                >
+                  {getText(opportunity)}
+                </Text>
+              </View>
+            </Touchable>
+          );
+        })}
+      </View>
+    </ScrollView>
   );
 }

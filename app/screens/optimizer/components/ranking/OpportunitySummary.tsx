@@ -29,22 +29,37 @@ export function OpportunitySummary({
   const localizer = useLocalizer();
   const navigation = useNavigation();
   const { t, formatNumber } = localizer;
-  const { leaveDays, daysOff, ratio, leaveRange } = opportunity;
+  const { leaveDays, daysOff, ratio, leaveRange, schoolBreak } = opportunity;
   const ratioText = t('optimizer.ratio', { ratio: formatNumber(ratio, 1) });
+  const schoolBreakName = schoolBreak && t(`holidays.schoolBreaks.${schoolBreak.kind}`);
+  const labelParts = [
+    name,
+    dates,
+    describeExchange(localizer, opportunity),
+    ratioText,
+    schoolBreakName,
+  ];
   return (
     <Touchable
-      aria-label={[name, dates, describeExchange(localizer, opportunity), ratioText].join(', ')}
+      aria-label={labelParts.filter(Boolean).join(', ')}
       onPress={() => navigation.navigate('OpportunityDetail', { opportunity })}
       className="gap-2 px-4 pb-1 pt-4"
     >
-      <View className="flex-row items-start gap-2">
-        <View className="flex-1">
-          <Text variant="heading">{name}</Text>
+      <View>
+        <View className="flex-row items-start gap-2">
+          <Text variant="heading" className="flex-1">
+            {name}
+          </Text>
+          <Pill accent="green" label={ratioText} />
+        </View>
+        <View className="flex-row flex-wrap items-center gap-x-2">
           <Text variant="footnote" color="muted">
             {dates}
           </Text>
+          {schoolBreakName !== null && (
+            <Pill accent="violet" icon="school-outline" label={schoolBreakName} />
+          )}
         </View>
-        <Pill accent="green" label={ratioText} />
       </View>
       <View className="flex-row flex-wrap items-center gap-x-2">
         <Figure

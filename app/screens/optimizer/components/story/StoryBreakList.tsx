@@ -71,9 +71,14 @@ export function StoryBreakList({ opportunities }: { opportunities: readonly Oppo
         paddingVertical: toPoints(12),
       }}
     >
-      <View className="flex-row" style={{ gap: toPoints(16) }}>
+      <View className="flex-row" style={{ gap: toPoints(10) }}>
         <BreakColumn opportunities={listedBreaks.slice(0, columnLength)} isNarrow={hasTwoColumns} />
-        {hasTwoColumns && <BreakColumn opportunities={listedBreaks.slice(columnLength)} isNarrow />}
+        {hasTwoColumns && (
+          <>
+            <View className="bg-on-brand opacity-30" style={{ width: toPoints(1) }} />
+            <BreakColumn opportunities={listedBreaks.slice(columnLength)} isNarrow />
+          </>
+        )}
       </View>
       {omittedCount > 0 && (
         <StoryText size={12} leading={2} weight="semibold" className="text-center">

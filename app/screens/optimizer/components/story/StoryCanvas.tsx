@@ -5,7 +5,8 @@ import { LogoMark } from '../../../../components/Logo';
 import { useLocalizer } from '../../../../context/LocalizerContext';
 import type { YearPlan } from '../../../../domain/optimizer/yearPlan';
 import { StoryBreakList } from './StoryBreakList';
-import { STORY_GRID, toPoints } from './storyLayout';
+import { StoryDayTiles } from './StoryDayTiles';
+import { STORY_CONTENT_WIDTH, STORY_GRID, toPoints } from './storyLayout';
 import { StoryText } from './StoryText';
 
 interface StoryCanvasProps {
@@ -17,6 +18,7 @@ interface StoryCanvasProps {
 /** The image itself. Its padding keeps the text clear of the controls that story apps draw over it. */
 export function StoryCanvas({ ref, heading, plan }: StoryCanvasProps) {
   const { t } = useLocalizer();
+  const singleBreak = plan.opportunities.length === 1 ? plan.opportunities[0] : undefined;
   const circleSize = toPoints(240);
   return (
     <View
@@ -27,7 +29,7 @@ export function StoryCanvas({ ref, heading, plan }: StoryCanvasProps) {
       style={{
         width: toPoints(STORY_GRID.width),
         height: toPoints(STORY_GRID.height),
-        paddingHorizontal: toPoints(28),
+        paddingHorizontal: toPoints((STORY_GRID.width - STORY_CONTENT_WIDTH) / 2),
         paddingVertical: toPoints(56),
       }}
     >
@@ -58,6 +60,7 @@ export function StoryCanvas({ ref, heading, plan }: StoryCanvasProps) {
           </StoryText>
         </View>
         <StoryBreakList opportunities={plan.opportunities} />
+        {singleBreak && <StoryDayTiles opportunity={singleBreak} />}
       </View>
       <View
         className="flex-row items-center"

@@ -8,13 +8,13 @@ interface StoryTextProps extends TextProps {
 }
 
 /** Ignores the system's font scale. */
-export function StoryText({ size, leading = 1.3, ...props }: StoryTextProps) {
+export function StoryText({ size, leading = 1.3, style, ...props }: StoryTextProps) {
   return (
     <Text
       color="on-brand"
       allowFontScaling={false}
       numberOfLines={1}
-      style={{ fontSize: toPoints(size), lineHeight: toPoints(size * leading) }}
+      style={[{ fontSize: toPoints(size), lineHeight: toPoints(size * leading) }, style]}
       {...props}
     />
   );

@@ -8,6 +8,7 @@ import { useTheme } from '../../../../context/ThemeContext';
 import type { ColorName } from '../../../../context/themeTokens';
 import type { WorkCalendar } from '../../../../domain/calendar/workCalendar';
 import type { Opportunity } from '../../../../domain/optimizer/opportunity';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { Legend } from '../Legend';
 import {
   CELL_SIZE,
@@ -28,14 +29,14 @@ const MARK_COLORS: Record<DayMark, ColorName> = {
   restInBreak: 'blue-soft',
   booked: 'primary',
   rest: 'border',
-  work: 'background',
+  work: 'gray-soft',
 };
 
 /** Its props are strings, so a month is drawn again only when one of its days changes. */
 const MonthGrid = memo(function MonthGrid({ name, ...paths }: MonthPaths & { name: string }) {
   const { colors } = useTheme();
   return (
-    <View className="w-1/4 gap-1 px-1 pb-1">
+    <View className="w-1/4 gap-1 px-1 pb-2">
       <Text
         variant="caption"
         weight="medium"
@@ -68,6 +69,7 @@ interface YearOverviewProps {
 export function YearOverview({ calendar, year, opportunities }: YearOverviewProps) {
   const { t, getMonthName } = useLocalizer();
   const { colors } = useTheme();
+  const nameWidth = useIsNarrowScreen() ? 'short' : 'long';
   const months = MONTHS.map((month) => ({
     month,
     paths: createMonthPaths(calendar, year, month, opportunities),
@@ -87,7 +89,7 @@ export function YearOverview({ calendar, year, opportunities }: YearOverviewProp
     }));
 
   return (
-    <Card className="gap-2">
+    <Card className="gap-1">
       <View
         accessible
         role="img"
@@ -95,7 +97,7 @@ export function YearOverview({ calendar, year, opportunities }: YearOverviewProp
         className="-mx-1 flex-row flex-wrap"
       >
         {months.map(({ month, paths }) => (
-          <MonthGrid key={month} name={getMonthName(month, 'short')} {...paths} />
+          <MonthGrid key={month} name={getMonthName(month, nameWidth)} {...paths} />
         ))}
       </View>
       <Legend items={legendItems} />

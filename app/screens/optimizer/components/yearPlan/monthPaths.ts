@@ -20,12 +20,14 @@ export const CELL_SIZE = 10;
 
 const SQUARE = 'm2.7 .7h4.6a2 2 0 0 1 2 2v4.6a2 2 0 0 1-2 2h-4.6a2 2 0 0 1-2-2v-4.6a2 2 0 0 1 2-2z';
 const CIRCLE = 'm.7 5a4.3 4.3 0 0 1 8.6 0a4.3 4.3 0 0 1-8.6 0z';
+const DOT = 'm3.9 5a1.1 1.1 0 0 1 2.2 0a1.1 1.1 0 0 1-2.2 0z';
 /** Drawn anticlockwise, so it cuts a hole in the square before it. */
 const HOLE = 'm0 2v4.6h4.6v-4.6z';
 
 export function createMarkPath(mark: DayMark, columnIndex = 0, rowIndex = 0): string {
   const origin = `M${columnIndex * CELL_SIZE} ${rowIndex * CELL_SIZE}`;
   if (mark === 'holiday') return origin + CIRCLE;
+  if (mark === 'work') return origin + DOT;
   return origin + SQUARE + (mark === 'booked' ? HOLE : '');
 }
 

@@ -1,0 +1,238 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { getBudgetText, listBreakLabels, renderOptimizer } from '../../../test/optimizerActions';
+import { advanceTime, readStoredUserData, restartApp } from '../../../test/renderApp';
+import { press, setSwitch, typeText } from '../../../test/userActions';
+
+const SAVE_DELAY_MS = 500;
+const BALANCE_OF_20_DAYS = {
+  profile: { hireDate: '2019-09-02' },
+  leaveTracking: { enteredOn: '2026-09-05', correctionDays: 0 },
+};
+
+async function readStoredSettings(services) {
+  await advanceTime(SAVE_DELAY_MS);
+  return (await readStoredUserData(services)).optimizerSettings;
+}
+
+async function holdButton(name, durationMs) {
+  fireEvent(screen.getByRole('button', { name }), 'longPress');
+  for (let elapsedMs = 0; elapsedMs < durationMs; elapsedMs += 80) await advanceTime(80);
+}
+
+describe('budget', () => {
+  it('starts at 14 days without a leave balance', async () => {
+    await renderOptimizer();
+
+    expect(getBudgetText()).toBe('14');
+  });
+
+  it('starts at the leave balance', async () => {
+    await renderOptimizer({}, { userData: BALANCE_OF_20_DAYS });
+
+    expect(getBudgetText()).toBe('20');
+  });
+
+  it('follows the balance again on request', async () => {
+    const services = await renderOptimizer({ budgetDays: 4 }, { userData: BALANCE_OF_20_DAYS });
+
+    await press('Use my balance: 20 days left');
+
+    expect((await readStoredSettings(services)).budgetDays).toBeNull();
+  });
+
+  it('steps by half a day', async () => {
+    await renderOptimizer({ budgetDays: 4 });
+
+    await press('Decrease: Leave days');
+
+    expect(getBudgetText()).toBe('3.5');
+  });
+
+  it('repeats the step until the button is released', async () => {
+    await renderOptimizer({ budgetDays: 4 });
+
+    await holdButton('Increase: Leave days', 320);
+    fireEvent(screen.getByRole('button', { name: 'Increase: Leave days' }), 'pressOut');
+    await advanceTime(320);
+
+    expect(getBudgetText()).toBe('6');
+  });
+
+  it('stops repeating at the minimum', async () => {
+    await renderOptimizer({ budgetDays: 1 });
+
+    await holdButton('Decrease: Leave days', 320);
+
+    expect(getBudgetText()).toBe('0.5');
+  });
+
+  it.each(['1,5', '1.5'])('accepts the typed value %s', async (text) => {
+    const services = await renderOptimizer();
+
+    await typeText('Leave days', text);
+
+    expect((await readStoredSettings(services)).budgetDays).toBe(1.5);
+  });
+
+  it.each([
+    ['0', 'Enter a number from 0.5 to 60.'],
+    ['61', 'Enter a number from 0.5 to 60.'],
+    ['abc', 'Enter a number from 0.5 to 60.'],
+    ['1.3', 'Enter whole or half days, such as 4 or 4.5.'],
+  ])('explains why %s is invalid', async (text, expectedMessage) => {
+    await renderOptimizer();
+
+    await typeText('Leave days', text);
+
+    expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+  });
+
+  it('keeps invalid text when the field loses focus', async () => {
+    await renderOptimizer();
+
+    await typeText('Leave days', '75');
+    fireEvent(screen.getByLabelText('Leave days'), 'blur');
+
+    expect(getBudgetText()).toBe('75');
+  });
+
+  it('survives a restart', async () => {
+    const services = await renderOptimizer();
+    await typeText('Leave days', '7');
+    await advanceTime(SAVE_DELAY_MS);
+
+    await restartApp(services, { route: 'Optimizer' });
+
+    expect(getBudgetText()).toBe('7');
+  });
+
+  it('stays in effect when storing it fails', async () => {
+    const services = await renderOptimizer({ budgetDays: 4 });
+    services.storage.rejectsWrites = true;
+
+    await press('Increase: Leave days');
+    await advanceTime(SAVE_DELAY_MS);
+
+    expect(getBudgetText()).toBe('4.5');
+  });
+});
+
+describe('ranked cards', () => {
+  it('opens the detail of the selected option', async () => {
+    await renderOptimizer({ budgetDays: 4 });
+
+    await press('1.5 leave days for 9 days off', 'radio');
+    await press(/^Ramadan Feast, 6–14 March/);
+
+    expect(screen.getByText('8 March (half), 12 March')).toBeOnTheScreen();
+  });
+
+  it('switches to a tied alternative', async () => {
+    await renderOptimizer({ budgetDays: 4 });
+
+    await press('15–20 May', 'radio');
+
+    expect(listBreakLabels()[2]).toMatch('15–20 May, 1 leave day for 6 days off');
+  });
+
+  it('returns to the best option when the budget drops below the selected one', async () => {
+    await renderOptimizer({ budgetDays: 4 });
+    await press('1.5 leave days for 9 days off', 'radio');
+
+    await typeText('Leave days', '1');
+
+    expect(listBreakLabels()[0]).toMatch('6–11 March');
+  });
+
+  it('drops the dates of an added opportunity', async () => {
+    await renderOptimizer({ budgetDays: 4 });
+
+    await press(/^Ramadan Feast, 6–11 March/);
+    await press('Add to My Leave');
+    await press('Back');
+
+    expect(screen.queryByRole('button', { name: /6–11 March/ })).toBeNull();
+  });
+
+  it('shows the ordinary card under its own heading', async () => {
+    await renderOptimizer({ budgetDays: 4 }, { today: '2027-10-01' });
+
+    expect(screen.getByRole('heading', { name: 'Without a holiday' })).toBeOnTheScreen();
+  });
+});
+
+describe('options', () => {
+  it('places no leave on an eve when bridging is off', async () => {
+    await renderOptimizer({ budgetDays: 4 });
+
+    await press('Options');
+    await setSwitch('Bridge eves', false);
+
+    expect(listBreakLabels()[0]).toMatch('Ramadan Feast, 9–14 March');
+  });
+
+  it('ranks breaks in school holidays first when asked', async () => {
+    await renderOptimizer({ budgetDays: 4 });
+
+    await press('Options');
+    await setSwitch('School holidays', true);
+
+    expect(listBreakLabels()[1]).toMatch('Democracy Day');
+  });
+
+  it.each(['Employer rules', 'Company days off', 'Blocked dates'])('links to %s', async (name) => {
+    await renderOptimizer();
+
+    await press('Options');
+    await press(new RegExp(name));
+
+    expect(screen.getByRole('heading', { name })).toBeOnTheScreen();
+  });
+});
+
+describe('year', () => {
+  it('plans the selected year', async () => {
+    await renderOptimizer({ budgetDays: 4 });
+
+    await press('Year: 2027');
+    await press('2028', 'radio');
+
+    expect(listBreakLabels()[0]).toMatch(' 2028, ');
+  });
+
+  it('replaces a stored past year with the current one', async () => {
+    await renderOptimizer({ year: 2026 });
+
+    expect(screen.getByRole('button', { name: 'Year: 2027' })).toBeOnTheScreen();
+  });
+
+  it('says where the school calendar ends', async () => {
+    await renderOptimizer({ year: 2028, prefersSchoolBreaks: true });
+
+    expect(screen.getByText(/school calendar is known up to 31 August 2027/)).toBeOnTheScreen();
+  });
+
+  it('names a year that has no holiday table', async () => {
+    await renderOptimizer({}, { today: '2036-01-10' });
+
+    expect(screen.getByText('No holidays for 2036 yet')).toBeOnTheScreen();
+  });
+});
+
+describe('without a holiday card', () => {
+  it('offers the next year after the last holiday', async () => {
+    await renderOptimizer({}, { today: '2027-11-08' });
+
+    await press('Plan 2028');
+
+    expect(screen.getByRole('button', { name: 'Year: 2028' })).toBeOnTheScreen();
+  });
+
+  it('offers the smallest budget that fits', async () => {
+    await renderOptimizer({ budgetDays: 0.5, bridgesEves: false });
+
+    await press('Try 1 day');
+
+    expect(getBudgetText()).toBe('1');
+  });
+});

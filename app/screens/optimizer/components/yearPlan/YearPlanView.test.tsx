@@ -1,0 +1,222 @@
+import { screen } from '@testing-library/react-native';
+import { createLeaveRecord } from '../../../../../dev/sampleProfiles';
+import {
+  getBudgetText,
+  listBreakLabels,
+  renderOptimizer,
+} from '../../../../../test/optimizerActions';
+import { readStoredUserData } from '../../../../../test/renderApp';
+import { press, setSwitch } from '../../../../../test/userActions';
+import { LIMITS } from '../../../../domain/limits';
+import { addDays } from '../../../../utils/isoDate';
+
+async function renderYearPlan(settings, options) {
+  const services = await renderOptimizer(settings, options);
+  await press('Year plan', 'tab');
+  return services;
+}
+
+const queryRamadanBreak = () =>
+  screen.queryByRole('button', { name: /^Ramadan Feast, 6–14 March/ });
+
+describe('plan', () => {
+  it('shows the total days off', async () => {
+    await renderYearPlan({ budgetDays: 14 });
+
+    expect(screen.getByText('45')).toBeOnTheScreen();
+  });
+
+  it('plans again for another strategy', async () => {
+    await renderYearPlan({ budgetDays: 14 });
+
+    await press('Most days', 'radio');
+
+    expect(screen.getByText('55')).toBeOnTheScreen();
+  });
+
+  it('plans again with a 10-day leave', async () => {
+    await renderYearPlan({ budgetDays: 14 });
+
+    await setSwitch('Include a 10-day leave', true);
+
+    expect(screen.getByText('41')).toBeOnTheScreen();
+  });
+
+  it('summarizes the overview for screen readers', async () => {
+    await renderYearPlan({ budgetDays: 1 });
+
+    expect(
+      screen.getByLabelText('Calendar for 2027. Months with a break: March, October'),
+    ).toBeOnTheScreen();
+  });
+
+  it('opens the detail of a break', async () => {
+    await renderYearPlan({ budgetDays: 14 });
+
+    await press(/^Ramadan Feast, 6–14 March/);
+
+    expect(screen.getByText('Monday, 15 March')).toBeOnTheScreen();
+  });
+
+  it('saves one calendar event for each break', async () => {
+    const { calendar } = await renderYearPlan({ budgetDays: 1 });
+
+    await press('Save to Calendar');
+
+    expect([...calendar.events.values()].map(({ start }) => start)).toEqual([
+      '2027-03-06',
+      '2027-10-28',
+    ]);
+  });
+
+  it('opens the story of the whole plan', async () => {
+    await renderYearPlan({ budgetDays: 14 });
+
+    await press('Share the plan as an image');
+
+    expect(
+      screen.getByLabelText('Image preview: My 2027 holiday plan, 14 leave days for 45 days off'),
+    ).toBeOnTheScreen();
+  });
+});
+
+describe('notes', () => {
+  it('offers to drop the 10-day leave when no plan fits', async () => {
+    await renderYearPlan({ budgetDays: 5, requiresTenDayLeave: true });
+
+    await press('Drop the 10-day leave');
+
+    expect(screen.getByText('28')).toBeOnTheScreen();
+  });
+
+  it('shows the budget that is left over', async () => {
+    await renderYearPlan({ budgetDays: 2, strategy: 'longBreaks' });
+
+    expect(screen.getByText('0.5 leave days are left over')).toBeOnTheScreen();
+  });
+
+  it('warns when the plan exceeds the leave balance', async () => {
+    const userData = {
+      profile: { hireDate: '2024-09-02' },
+      leaveTracking: { enteredOn: '2026-09-05', correctionDays: 0 },
+    };
+
+    await renderYearPlan({ budgetDays: 20 }, { userData });
+
+    expect(screen.getByText('This plan takes 6 days more than you have left.')).toBeOnTheScreen();
+  });
+
+  it('says that the plan comes on top of booked leave', async () => {
+    await renderYearPlan(
+      {},
+      { userData: { leaveRecords: [createLeaveRecord({ start: '2027-06-11' })] } },
+    );
+
+    expect(screen.getByText('This plan comes on top of your booked leave.')).toBeOnTheScreen();
+  });
+});
+
+describe('exclusions', () => {
+  it('plans again without a removed break', async () => {
+    await renderYearPlan({ budgetDays: 14 });
+
+    await press('Remove from the plan: 6–14 March');
+
+    expect(queryRamadanBreak()).toBeNull();
+  });
+
+  it('undoes a removal', async () => {
+    await renderYearPlan({ budgetDays: 14 });
+
+    await press('Remove from the plan: 6–14 March');
+    await press('Undo');
+
+    expect(queryRamadanBreak()).toBeOnTheScreen();
+  });
+
+  it('restores a stored exclusion', async () => {
+    await renderYearPlan({
+      budgetDays: 14,
+      excludedRanges: [{ start: '2027-03-08', end: '2027-03-12' }],
+    });
+
+    await press('Restore: 8–12 March');
+
+    expect(queryRamadanBreak()).toBeOnTheScreen();
+  });
+
+  it('names the limit of exclusions', async () => {
+    const excludedRanges = Array.from({ length: LIMITS.excludedRangeCount }, (_, offset) => {
+      const date = addDays('2029-01-01', offset);
+      return { start: date, end: date };
+    });
+    await renderYearPlan({ budgetDays: 14, excludedRanges });
+
+    await press('Remove from the plan: 6–14 March');
+
+    expect(
+      screen.getByText('You can remove 366 breaks at most. Restore a few first.'),
+    ).toBeOnTheScreen();
+  });
+});
+
+describe('adding the plan', () => {
+  it('stores one record for each break', async () => {
+    const services = await renderYearPlan({ budgetDays: 1 });
+
+    await press('Add all to My Leave');
+
+    expect((await readStoredUserData(services)).leaveRecords).toMatchObject([
+      { start: '2027-03-08', days: 0.5 },
+      { start: '2027-10-28', days: 0.5 },
+    ]);
+  });
+
+  it('shows a confirmation', async () => {
+    await renderYearPlan({ budgetDays: 1 });
+
+    await press('Add all to My Leave');
+
+    expect(
+      screen.getByText('2 breaks are in My Leave. You can make their letters there.'),
+    ).toBeOnTheScreen();
+  });
+
+  it('keeps showing the added breaks', async () => {
+    await renderYearPlan({ budgetDays: 1 });
+
+    await press('Add all to My Leave');
+
+    expect(listBreakLabels()).toEqual([
+      'Ramadan Feast, 6–11 March, 0.5 leave days for 6 days off',
+      'Republic Day, 28–31 October, 0.5 leave days for 4 days off',
+    ]);
+  });
+
+  it('offers the plan again after an undo', async () => {
+    await renderYearPlan({ budgetDays: 1 });
+
+    await press('Add all to My Leave');
+    await press('Undo');
+
+    expect(screen.getByRole('button', { name: 'Add all to My Leave' })).toBeOnTheScreen();
+  });
+
+  it('shows no confirmation when storing fails', async () => {
+    const { storage } = await renderYearPlan({ budgetDays: 1 });
+    storage.rejectsWrites = true;
+
+    await press('Add all to My Leave');
+
+    expect(screen.queryByText('Your plan is set')).toBeNull();
+  });
+
+  it('starts another plan with the budget that is left over', async () => {
+    await renderYearPlan({ budgetDays: 2, strategy: 'longBreaks' });
+
+    await press('Add all to My Leave');
+    await press('Make another plan');
+
+    expect(getBudgetText()).toBe('0.5');
+  });
+});
