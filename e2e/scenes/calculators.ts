@@ -49,6 +49,7 @@ export const scenes: Scene[] = [
   {
     name: 'severance-large',
     parameters: { profile: 'large', screen: 'Severance', today: '2026-12-31' },
+    prepare: ({ t, typeText }) => typeText(t('calculators.severance.gross'), '98.765.432,10'),
   },
   {
     name: 'severance-error',

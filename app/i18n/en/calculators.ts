@@ -8,6 +8,7 @@ export const calculators: Translation<typeof source> = {
     severance: 'Severance pay',
     rentIncrease: 'Rent increase',
   },
+  correctInput: 'Correct the marked field to see the result.',
   lines: {
     gross: 'Gross',
     net: 'Net',
@@ -30,6 +31,7 @@ export const calculators: Translation<typeof source> = {
     unorderedLimit: 'Each limit must be higher than the one before it.',
   },
   grossNet: {
+    title: 'Gross–net salary',
     direction: 'Direction',
     directions: { gross: 'Gross to net', net: 'Net to gross' },
     amount: { gross: 'Monthly gross salary', net: 'Monthly net salary' },
@@ -103,7 +105,6 @@ export const calculators: Translation<typeof source> = {
     requiredRaise: 'The raise that keeps your purchasing power: %{percent}',
     enterSalary: 'Does your raise cover it? Type your salary or the raise.',
     enterInflation: 'Type the period’s inflation below to see the result.',
-    correctInput: 'Correct the marked field to see the result.',
     incomplete: 'Not final: inflation after %{month} is not included.',
     missingTitle: 'Inflation for the period is incomplete',
     missingPartly:
@@ -159,6 +160,7 @@ export const calculators: Translation<typeof source> = {
     nothingOwed: 'Nothing is owed with these details; the reasons are below.',
     lowerBound: 'This version lacks the current cap. Type it below for the exact amount.',
     cap: 'Severance pay cap',
+    latestCap: 'Latest known severance cap',
     enterInput: 'The most that a year of service pays. Enter your gross salary and the dates.',
     missingTitle: 'This version has no cap for %{month}',
     missingMessage:
@@ -200,7 +202,6 @@ export const calculators: Translation<typeof source> = {
       contract: 'The contract’s rate applies, as it is below the maximum: %{percent}',
     },
     enterRent: 'Type your current rent to see the new one.',
-    correctInput: 'Correct the marked field to see your new rent.',
     missingShort: 'The rate for your renewal month may differ.',
     missingWithRent:
       'At this rate your rent would be %{amount}. The rate for your renewal month may differ.',

@@ -5,6 +5,7 @@ export const calculators = {
     severance: 'Kıdem tazminatı',
     rentIncrease: 'Kira artışı',
   },
+  correctInput: 'Sonuç için işaretli alanı düzelt.',
   lines: {
     gross: 'Brüt',
     net: 'Net',
@@ -27,6 +28,7 @@ export const calculators = {
     unorderedLimit: 'Her dilimin sınırı bir öncekinden büyük olmalı.',
   },
   grossNet: {
+    title: 'Brüt–net maaş',
     direction: 'Hesap yönü',
     directions: { gross: 'Brütten nete', net: 'Netten brüte' },
     amount: { gross: 'Aylık brüt maaş', net: 'Aylık net maaş' },
@@ -100,7 +102,6 @@ export const calculators = {
     requiredRaise: 'Alım gücünü koruyan zam: %{percent}',
     enterSalary: 'Zammın bunu karşılıyor mu? Maaşını ya da zam oranını yaz.',
     enterInflation: 'Sonuç için dönemin enflasyonunu aşağıya yaz.',
-    correctInput: 'Sonuç için işaretli alanı düzelt.',
     incomplete: 'Kesin değil: %{month} sonrasındaki enflasyon dahil değil.',
     missingTitle: 'Dönemin enflasyonu eksik',
     missingPartly:
@@ -156,6 +157,7 @@ export const calculators = {
     nothingOwed: 'Bu bilgilerle bir alacağın doğmuyor; nedeni aşağıda.',
     lowerBound: 'Güncel kıdem tavanı bu sürümde yok. Kesin tutar için tavanı aşağıya yaz.',
     cap: 'Kıdem tazminatı tavanı',
+    latestCap: 'Son bilinen kıdem tavanı',
     enterInput: 'Her çalışma yılı için en fazla bu kadar ödenir. Brüt maaşını ve tarihleri gir.',
     missingTitle: '%{month} kıdem tavanı bu sürümde yok',
     missingMessage: 'Son bilinen tavan %{amount} (%{period}). Yeni tavanı biliyorsan aşağıya yaz.',
@@ -197,7 +199,6 @@ export const calculators = {
       contract: 'Sözleşmedeki oran üst sınırdan düşük olduğu için geçerli: %{percent}',
     },
     enterRent: 'Yeni kiranı görmek için şimdiki kiranı yaz.',
-    correctInput: 'Yeni kiranı görmek için işaretli alanı düzelt.',
     missingShort: 'Yenileme ayının oranı farklı olabilir.',
     missingWithRent: 'Bu oranla kiran %{amount} olurdu. Yenileme ayının oranı farklı olabilir.',
     missingWithContract: 'Sözleşmedeki oranla kiran en fazla %{amount} olur.',

@@ -29,7 +29,9 @@ export function GrossNetScreen() {
   const today = useToday();
   const schemas = useCalculatorSchemas();
   const salaryDefaults = useSalaryDefaults();
-  const [basis, setBasis] = useState<PayBasis>('gross');
+  const [basis, setBasis] = useState(
+    PAY_BASES.find((candidate) => salaryDefaults.texts[candidate] !== '') ?? 'gross',
+  );
   const [selection, setSelection] = useState<PayrollSelection>({
     year: Math.max(getYear(today), FIRST_TARIFF_YEAR),
     startMonth: 1,
@@ -62,7 +64,7 @@ export function GrossNetScreen() {
   }
 
   return (
-    <Screen header={<ScreenHeader title={t('calculators.titles.grossNet')} />}>
+    <Screen header={<ScreenHeader title={t('calculators.grossNet.title')} />}>
       <PillTabs
         label={t('calculators.grossNet.direction')}
         options={PAY_BASES.map((value) => ({

@@ -12,6 +12,7 @@ import { ResultCard } from './components/ResultCard';
 import { describeCap, describeTerminationPay } from './severance/describeTermination';
 import { TerminationBreakdown } from './severance/TerminationBreakdown';
 import { TerminationFields } from './severance/TerminationFields';
+import { TerminationSummary } from './severance/TerminationSummary';
 import { useTerminationForm } from './severance/useTerminationForm';
 
 export function SeveranceScreen() {
@@ -27,7 +28,8 @@ export function SeveranceScreen() {
     amount: formatMoney(knownCap.capKurus),
     period: formatDateRange(knownCap),
   };
-  const isCapMissing = terminationDate > LATEST_SEVERANCE_CAP.end && Boolean(pay?.severance);
+  const isCapOutdated = terminationDate > LATEST_SEVERANCE_CAP.end;
+  const isCapMissing = isCapOutdated && Boolean(pay?.severance);
   const needsCap = pay !== null && (pay.isLowerBound || pay.cap.source === 'typed');
   const missingTitle = t('calculators.severance.missingTitle', {
     month: formatMonth(terminationDate),
@@ -41,8 +43,14 @@ export function SeveranceScreen() {
   return (
     <Screen header={<ScreenHeader title={t('calculators.titles.severance')} />}>
       <ResultCard
-        {...(pay ? describeTerminationPay(localizer, pay) : describeCap(localizer, knownCap))}
+        {...(pay
+          ? describeTerminationPay(localizer, pay)
+          : describeCap(localizer, knownCap, {
+              isOutdated: isCapOutdated,
+              hasError: form.hasError,
+            }))}
       />
+      <TerminationSummary pay={pay} />
       <TerminationFields form={form} />
       {isCapMissing && needsCap && (
         <MissingDataCard

@@ -26,8 +26,9 @@ export function MonthResultCard({ hasPayChanges, ...selectionProps }: MonthResul
     (december.netKurus < selectedPayslip.netKurus ||
       december.grossKurus > selectedPayslip.grossKurus);
   const changeTexts = bracketChanges.map(
-    (payslip) => `${getMonthName(payslip.month)} ${formatPercent(payslip.bracketPercent)}`,
+    (payslip) => `${getMonthName(payslip.month)}\u00A0${formatPercent(payslip.bracketPercent)}`,
   );
+  const bracketColor = bracketChanges.length > 0 ? 'amber-strong' : 'muted';
 
   return (
     <Card>
@@ -64,8 +65,8 @@ export function MonthResultCard({ hasPayChanges, ...selectionProps }: MonthResul
       </Text>
       <PayrollChart {...selectionProps} />
       <View className="flex-row gap-1.5 pt-2">
-        <Icon name="trending-up" size={16} color="amber-strong" />
-        <Text variant="caption" weight="medium" color="amber-strong" className="flex-1">
+        <Icon name="trending-up" size={16} color={bracketColor} />
+        <Text variant="caption" weight="medium" color={bracketColor} className="flex-1">
           {changeTexts.length > 0
             ? t('calculators.grossNet.bracketChanges', { changes: changeTexts.join(' · ') })
             : t('calculators.grossNet.noBracketChange')}

@@ -57,7 +57,7 @@ export function PayChangeFields({ form, startMonth }: { form: PayChangeForm; sta
         );
       })}
       {form.drafts.length < MAXIMUM_CHANGE_COUNT ? (
-        <View className="flex-row gap-2">
+        <View className="flex-row flex-wrap gap-2">
           {CHANGE_KINDS.map((kind) => (
             <Button
               key={kind}
@@ -65,7 +65,7 @@ export function PayChangeFields({ form, startMonth }: { form: PayChangeForm; sta
               icon="add"
               variant="secondary"
               size="small"
-              className="flex-1"
+              className="grow"
               onPress={() => form.addDraft(kind)}
             />
           ))}

@@ -11,7 +11,7 @@ import type { MonthSelectionProps } from './monthSelection';
 
 const CHART_HEIGHT = 168;
 /** Below this width, three-letter month names overlap. */
-const SHORT_NAME_MINIMUM_WIDTH = 340;
+const SHORT_NAME_MINIMUM_WIDTH = 320;
 
 /** One bar a month. A month that enters a new tax bracket carries that bracket's rate. */
 export function PayrollChart({
@@ -35,7 +35,7 @@ export function PayrollChart({
 
   return (
     // The negative margins take back the padding that the library reserves for a value axis.
-    <View className="-mb-2 -ml-4 -mr-3" style={{ height: CHART_HEIGHT }} onLayout={handleLayout}>
+    <View className="-mb-2 -ml-3 -mr-4" style={{ height: CHART_HEIGHT }} onLayout={handleLayout}>
       {width > 0 && (
         <BarChart
           data={data}

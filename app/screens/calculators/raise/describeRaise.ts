@@ -55,7 +55,7 @@ export function describeRaise(localizer: Localizer, state: RaiseState): RaiseTex
     return {
       label: t('calculators.raise.realChange'),
       value: '–',
-      message: t(hasError ? 'calculators.raise.correctInput' : 'calculators.raise.enterInflation'),
+      message: t(hasError ? 'calculators.correctInput' : 'calculators.raise.enterInflation'),
     };
   }
   const text = describeInput(localizer, state, inflation.percent);

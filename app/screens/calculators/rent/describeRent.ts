@@ -22,7 +22,7 @@ export function describeRentIncrease(
     return {
       label: t('calculators.rent.maximum'),
       value: formatPercent(maximumPercent),
-      message: t(hasError ? 'calculators.rent.correctInput' : 'calculators.rent.enterRent'),
+      message: t(hasError ? 'calculators.correctInput' : 'calculators.rent.enterRent'),
       period,
     };
   }

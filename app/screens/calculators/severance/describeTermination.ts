@@ -7,11 +7,12 @@ import type { ResultText } from '../components/ResultCard';
 export function describeCap(
   { t, formatMoney, formatDateRange }: Localizer,
   cap: SeveranceCap,
+  { isOutdated, hasError }: { isOutdated: boolean; hasError: boolean },
 ): ResultText {
   return {
-    label: t('calculators.severance.cap'),
+    label: t(`calculators.severance.${isOutdated ? 'latestCap' : 'cap'}`),
     value: formatMoney(cap.capKurus),
-    message: t('calculators.severance.enterInput'),
+    message: t(hasError ? 'calculators.correctInput' : 'calculators.severance.enterInput'),
     period: formatDateRange(cap),
   };
 }

@@ -56,7 +56,7 @@ export function useTerminationForm() {
   const tariffForm = useTariffOverrides(year);
   const dateError = getDateError(t, selection);
 
-  const hasError = dateError !== undefined || hasFieldError(benefits, leaveDays);
+  const hasError = dateError !== undefined || hasFieldError(gross, benefits, leaveDays);
   const input: TerminationInput | null =
     hasError || hireDate === null || gross.value === null
       ? null
@@ -72,6 +72,7 @@ export function useTerminationForm() {
 
   return {
     input,
+    hasError,
     selection,
     updateSelection: (fields: Partial<TerminationSelection>) =>
       setSelection({ ...selection, ...fields }),
