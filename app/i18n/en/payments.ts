@@ -63,7 +63,7 @@ export const payments: Translation<typeof source> = {
     labelHint: 'The notification shows this name.',
     amount: 'Amount',
     dueDay: 'Due day',
-    dueDayHint: 'The day of the month. In a shorter month, 29–31 mean its last day.',
+    dueDayHint: 'The day of the month (1–31). A shorter month uses its last day.',
     offsetDays: 'When should we remind you?',
     offsetDaysHint: 'Enter 0 for the due day itself.',
     offsetDaysSuffix: 'days before',
@@ -133,7 +133,7 @@ export const payments: Translation<typeof source> = {
     gap: 'Time from statement to due date',
     gapSuffix: 'days',
     currentDay: 'Current statement day',
-    currentDayHint: 'Enter it to see how many days you gain.',
+    currentDayHint: 'Enter the day (1–31) to see how many days you gain.',
     comparison: {
       gain: {
         one: 'You gain %{count} day a month on average',

@@ -57,7 +57,7 @@ export const payments = {
     labelHint: 'Bildirimde bu ad görünür.',
     amount: 'Tutar',
     dueDay: 'Son ödeme günü',
-    dueDayHint: 'Ayın kaçı? Kısa aylarda 29–31, ayın son günü sayılır.',
+    dueDayHint: 'Ayın kaçı (1–31)? Ay daha kısaysa son günü sayılır.',
     offsetDays: 'Kaç gün önce hatırlatalım?',
     offsetDaysHint: 'Aynı gün için 0 yaz.',
     offsetDaysSuffix: 'gün önce',
@@ -73,7 +73,7 @@ export const payments = {
     showAll: 'Tümü',
     emptyMessage: 'Kart, kredi, kira ve faturalarını gününden önce hatırlatalım.',
     idleMessage: 'Hatırlatıcılarının hepsi ödenmiş, duraklatılmış ya da bitmiş.',
-    notificationsOff: 'İzin verene kadar hatırlatma gelmez.',
+    notificationsOff: 'Sen açana kadar hatırlatma gelmez.',
   },
   permission: {
     title: 'Bildirimler',
@@ -123,7 +123,7 @@ export const payments = {
     gap: 'Kesimden son ödemeye kadar geçen süre',
     gapSuffix: 'gün',
     currentDay: 'Şu anki kesim günün',
-    currentDayHint: 'Yazarsan kaç gün kazanacağını gösteririz.',
+    currentDayHint: 'Ayın kaçı (1–31)? Yazarsan kazancını gösteririz.',
     comparison: {
       gain: 'Ayda ortalama %{count} gün kazanırsın',
       loss: 'Şu anki günün ayda ortalama %{count} gün daha iyi',

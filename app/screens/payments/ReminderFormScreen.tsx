@@ -114,7 +114,6 @@ export function ReminderFormScreen({ route }: ScreenProps<'ReminderForm'>) {
               {...bindField(controller)}
               label={t('payments.form.dueDay')}
               hint={t('payments.form.dueDayHint')}
-              placeholder="1–31"
               inputMode="numeric"
             />
           )}

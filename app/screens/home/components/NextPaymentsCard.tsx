@@ -33,14 +33,14 @@ export function NextPaymentsCard() {
 
   return (
     <Card padding="rows">
-      <View className="-mb-2 flex-row items-center">
+      <View className="z-10 -mb-2 flex-row items-center">
         <Text role="heading" weight="semibold" className="flex-1">
           {t('payments.home.title')}
         </Text>
         <Button
           variant="plain"
           size="small"
-          className="-mr-3"
+          className="-mr-3 min-w-11"
           label={t('payments.home.showAll')}
           onPress={openPayments}
         />

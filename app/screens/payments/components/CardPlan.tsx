@@ -109,7 +109,6 @@ export function CardPlan({ paydayRule }: { paydayRule: PaydayRule }) {
           label={t('payments.planner.currentDay')}
           isOptional
           hint={t('payments.planner.currentDayHint')}
-          placeholder="1–31"
           inputMode="numeric"
           value={currentDayText}
           error={currentDay.error}
