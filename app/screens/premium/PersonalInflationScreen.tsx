@@ -1,4 +1,4 @@
-import { Keyboard } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Footnote } from '../../components/Footnote';
 import { FieldError } from '../../components/form/FieldFrame';
@@ -31,7 +31,11 @@ function DraftFooter({
   const { weights, failure } = draft;
   return (
     <>
-      {failure && <FieldError message={t(`insights.personalInflation.${failure}`)} />}
+      {failure && (
+        <View className="py-1.5">
+          <FieldError message={t(`insights.personalInflation.${failure}`)} />
+        </View>
+      )}
       {weights && (
         <ValueRow
           isTotal

@@ -18,6 +18,7 @@ import { LIMITS } from '../../domain/limits';
 import { removeRecord } from '../../domain/records';
 import type { SalaryEntry } from '../../domain/salary/salaryEntry';
 import { upsertSalaryEntry } from '../../domain/salary/salaryHistory';
+import { useCurrentSalary } from '../../hooks/useCurrentSalary';
 import { useToast } from '../../hooks/useToast';
 import type { ScreenProps } from '../../routes';
 import { getDateInMonth, toIsoMonth } from '../../utils/isoDate';
@@ -30,6 +31,7 @@ export function SalaryEntryFormScreen({ route }: ScreenProps<'SalaryEntryForm'>)
   const showToast = useToast();
   const updateUserData = useUpdateUserData();
   const entries = useUserData((userData) => userData.salaryEntries);
+  const currentSalary = useCurrentSalary();
   const monthStart = getDateInMonth(toIsoMonth(useToday()), 1);
 
   // Kept in state, so that the form does not change while it closes after a save or a deletion.
@@ -45,8 +47,8 @@ export function SalaryEntryFormScreen({ route }: ScreenProps<'SalaryEntryForm'>)
     resolver: zodResolver(createSalaryEntryFormSchema(localizer, takenDates)),
     defaultValues: {
       netKurus: formatAmountInput(editedEntry?.netKurus ?? null),
-      effectiveDate:
-        editedEntry?.effectiveDate ?? (takenDates.includes(monthStart) ? null : monthStart),
+      // Beside a current salary, a new entry can be a raise or an earlier salary, so it has no default.
+      effectiveDate: editedEntry?.effectiveDate ?? (currentSalary ? null : monthStart),
       grossKurus: formatAmountInput(editedEntry?.grossKurus ?? null),
     },
   });

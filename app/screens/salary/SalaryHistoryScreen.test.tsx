@@ -21,6 +21,7 @@ const readEntries = async (services) => (await readStoredUserData(services)).sal
 describe('the list', () => {
   it('shows a saved raise in percent', async () => {
     await openNewEntry('72.500');
+    await pickDate('Start date', '2027-01-01');
     await press('Save');
     expect(screen.getByRole('button', { name: /₺72,500/ })).toHaveTextContent(/\+25%/);
   });
@@ -37,7 +38,7 @@ describe('the list', () => {
 });
 
 describe('the form', () => {
-  it('dates a new entry on the first of the month', async () => {
+  it('dates a first salary on the first of the month', async () => {
     const services = await openNewEntry('72.500,50', []);
     await press('Save');
     expect(await readEntries(services)).toEqual([
@@ -50,8 +51,8 @@ describe('the form', () => {
     ]);
   });
 
-  it('asks for a date when the first of the month has an entry', async () => {
-    await openNewEntry('50000', [createSalaryEntry('2027-01-01', 7_250_000)]);
+  it('asks for a date when there is a current salary', async () => {
+    await openNewEntry('50000');
     await press('Save');
     expect(screen.getByText('Choose a date.')).toBeOnTheScreen();
   });
@@ -70,7 +71,7 @@ describe('the form', () => {
   });
 
   it('refuses a gross below the net', async () => {
-    await openNewEntry('50000');
+    await openNewEntry('50000', []);
     await typeText('Gross monthly salary', '40000');
     await press('Save');
     expect(screen.getByText('The gross salary cannot be less than the net.')).toBeOnTheScreen();
@@ -82,7 +83,7 @@ describe('the form', () => {
   });
 
   it('keeps the input when the write fails', async () => {
-    const { storage } = await openNewEntry('50000');
+    const { storage } = await openNewEntry('50000', []);
     storage.rejectsWrites = true;
     await press('Save');
     expect(screen.getByDisplayValue('50000')).toBeOnTheScreen();
