@@ -12,8 +12,8 @@ export const settings: Translation<typeof source> = {
   },
   links: {
     referenceData: { title: 'Reference data', subtitle: 'Sources, latest figures and rates' },
-    privacy: { title: 'Privacy', subtitle: 'Your data stays on your phone' },
-    about: { title: 'About', subtitle: 'Version and app details' },
+    privacy: { subtitle: 'Your data stays on your phone' },
+    about: { subtitle: 'Version and app details' },
   },
   language: { title: 'Language', system: 'Same as the phone', tr: 'Türkçe', en: 'English' },
   theme: { title: 'Theme', system: 'Same as the phone', light: 'Light', dark: 'Dark' },

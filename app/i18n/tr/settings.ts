@@ -4,8 +4,8 @@ export const settings = {
   groups: { profile: 'Sen ve işin', leave: 'İzin planlama', app: 'Uygulama', about: 'Bilgi' },
   links: {
     referenceData: { title: 'Referans verileri', subtitle: 'Kaynaklar, güncellik ve kurlar' },
-    privacy: { title: 'Gizlilik', subtitle: 'Verilerin telefonunda kalır' },
-    about: { title: 'Hakkında', subtitle: 'Sürüm ve uygulama bilgileri' },
+    privacy: { subtitle: 'Verilerin telefonunda kalır' },
+    about: { subtitle: 'Sürüm ve uygulama bilgileri' },
   },
   language: { title: 'Dil', system: 'Telefonun dili', tr: 'Türkçe', en: 'English' },
   theme: { title: 'Tema', system: 'Telefonun teması', light: 'Açık', dark: 'Koyu' },

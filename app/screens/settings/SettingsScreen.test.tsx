@@ -25,7 +25,7 @@ test.each([
 
 test('shows a saved value after returning from its form', async () => {
   await openSettings();
-  await press(/^Profile/);
+  await press('Profile');
   await typeText('Full name', 'Örnek Çalışan');
   await press('Save');
 
@@ -34,7 +34,7 @@ test('shows a saved value after returning from its form', async () => {
 
 test('changes the language at once', async () => {
   await openSettings();
-  await press(/^Language/);
+  await press('Language');
   await press('Türkçe', 'radio');
 
   expect(screen.getByRole('heading', { name: 'Ayarlar' })).toBeOnTheScreen();
@@ -42,7 +42,7 @@ test('changes the language at once', async () => {
 
 test('saves the theme', async () => {
   const services = await openSettings();
-  await press(/^Theme/);
+  await press('Theme');
   await press('Dark', 'radio');
 
   expect((await readStoredUserData(services)).preferences.theme).toBe('dark');

@@ -2,9 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { ListRowProps } from '../../components/ListRow';
 import { useLocalizer } from '../../context/LocalizerContext';
 import { useUserData } from '../../context/StoreContext';
-import { useToday } from '../../context/TodayContext';
 import type { MarkedList } from '../../domain/calendar/markedDates';
-import { findSalaryInEffect } from '../../domain/salary/salaryEntry';
+import { useCurrentSalary } from '../../hooks/useCurrentSalary';
 import { MARKED_LIST_STYLES } from './markedListStyles';
 import {
   describeDates,
@@ -21,7 +20,7 @@ export function useSettingRows(): Record<'profile' | 'leave' | 'about', ListRowP
   const { navigate } = useNavigation();
   const userData = useUserData((data) => data);
   const { profile } = userData;
-  const salary = findSalaryInEffect(userData.salaryEntries, useToday());
+  const salary = useCurrentSalary();
 
   function createMarkedListRow(list: MarkedList): ListRowProps {
     const count = userData[list].length;
@@ -88,14 +87,14 @@ export function useSettingRows(): Record<'profile' | 'leave' | 'about', ListRowP
         onPress: () => navigate('ReferenceData'),
       },
       {
-        title: t('settings.links.privacy.title'),
+        title: t('backup.privacy.title'),
         subtitle: t('settings.links.privacy.subtitle'),
         icon: 'shield-checkmark-outline',
         accent: 'green',
         onPress: () => navigate('Privacy'),
       },
       {
-        title: t('settings.links.about.title'),
+        title: t('backup.about.title'),
         subtitle: t('settings.links.about.subtitle'),
         icon: 'information-circle-outline',
         accent: 'gray',
