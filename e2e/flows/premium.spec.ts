@@ -17,6 +17,7 @@ test('a trial started from Settings shows its end date there', async ({ page }) 
   const { press, t } = await openPreview(page, { profile: 'sample', screen: 'Settings' });
   await press(t('premium.seePlans'));
   await press(t('premium.startTrial', { count: 14 }));
+  await press(t('common.done'));
 
   await expect(page.getByRole('heading', { name: t('premium.title') })).toBeHidden();
   await expect(page.getByText('Ücretsiz deneme bitişi: 24 Ocak 2027')).toBeVisible();

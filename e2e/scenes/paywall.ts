@@ -7,6 +7,7 @@ const startTrial = ({ press, t }: Preview) => press(t('premium.startTrial', { co
 
 export const scenes: Scene[] = [
   { name: 'paywall', parameters: PAYWALL },
+  { name: 'paywall-already-premium', parameters: { ...PAYWALL, premium: 'yearly' } },
   { name: 'paywall-loading', parameters: { ...PAYWALL, store: 'slow' } },
   { name: 'paywall-unreachable', parameters: { ...PAYWALL, store: 'unreachable' } },
   ...['cancelled', 'networkError', 'declined', 'pending'].map((purchase) => ({

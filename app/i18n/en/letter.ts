@@ -57,7 +57,8 @@ export const letter: Translation<typeof source> = {
       paternity: 'the birth of my child',
       other: 'a personal matter',
     },
-    uncountedDays: 'Weekly rest days and holidays within these dates are not counted as leave.',
+    uncountedDays:
+      'Weekly rest days and public holidays within these dates are not counted as leave.',
     closing: 'I respectfully submit this for your attention.',
     sickReport: 'Enclosure: medical certificate',
     date: 'Date of leave',

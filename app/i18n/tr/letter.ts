@@ -56,7 +56,7 @@ export const letter = {
       other: 'Kişisel mazeretim',
     },
     uncountedDays:
-      'Bu tarihlere rastlayan hafta tatili ve tatil günleri izin süresine katılmamıştır.',
+      'Bu tarihlere rastlayan hafta tatili ve resmî tatil günleri izin süresine katılmamıştır.',
     closing: 'Gereğini bilgilerinize saygılarımla arz ederim.',
     sickReport: 'Ek: İstirahat raporu',
     date: 'İzin tarihi',

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect } from 'react';
 import { Button } from '../../components/Button';
 import { ListRow } from '../../components/ListRow';
 import { RowGroup } from '../../components/RowGroup';
@@ -19,26 +19,18 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
   const isFocused = useIsFocused();
   const isPremium = useIsPremium();
   const entitlement = useAppState(({ deviceData }) => deviceData.entitlement);
-  const [wasPremiumOnOpen] = useState(isPremium);
+  const tappedFeature = route.params?.feature;
 
-  function leavePaywall() {
-    if (route.params) navigation.replace(route.params.feature);
-    else navigation.goBack();
-  }
-
-  const handleUnlock = useEffectEvent(() => {
-    showToast({ message: t('premium.unlocked') });
-    leavePaywall();
-  });
-
-  // A purchase, a restore and the approval of a pending payment all end here.
+  // A purchase, a restore and the approval of a pending payment all continue here.
   useEffect(() => {
-    if (isPremium && !wasPremiumOnOpen && isFocused) handleUnlock();
-  }, [isPremium, wasPremiumOnOpen, isFocused]);
+    if (!isPremium || !isFocused || !tappedFeature) return;
+    showToast({ message: t('premium.unlocked') });
+    navigation.replace(tappedFeature);
+  }, [isPremium, isFocused, tappedFeature, navigation, showToast, t]);
 
   if (!isPremium || !entitlement) return <PremiumOffer />;
   return (
-    <PaywallFrame footer={<Button label={t('premium.continue')} onPress={leavePaywall} />}>
+    <PaywallFrame footer={<Button label={t('common.done')} onPress={navigation.goBack} />}>
       <CurrentPlanCard entitlement={entitlement} />
       <RowGroup>
         {PREMIUM_FEATURES.map(({ route: feature, ...iconProps }) => (
