@@ -11,7 +11,7 @@ import { parseField } from '../../../i18n/fieldSchemas';
 import { useCalculatorSchemas } from './useCalculatorSchemas';
 import { type ParsedField, useParsedField } from './useParsedField';
 
-type TariffField = ParsedField<number>['props'] & { label: string; placeholder: string };
+type TariffField = ParsedField<number>['props'] & { label: string; hint: string };
 
 export interface TariffForm {
   year: number;
@@ -24,7 +24,7 @@ export interface TariffForm {
 
 /** The figures that the user types when `year` is past the bundled tariffs. */
 export function useTariffOverrides(year: number): TariffForm {
-  const { t, formatAmountInput } = useLocalizer();
+  const { t, formatMoney } = useLocalizer();
   const schemas = useCalculatorSchemas();
   const minimumWage = useParsedField(schemas.amount, { scope: String(year) });
   const [limitTextsByYear, setLimitTextsByYear] = useState<Record<number, Record<number, string>>>(
@@ -48,14 +48,15 @@ export function useTariffOverrides(year: number): TariffForm {
     [minimumWage.value, limits, unorderedIndex],
   );
 
+  const formatLatestValue = (kurus: number) => `${LATEST_TARIFF_YEAR}: ${formatMoney(kurus)}`;
   const minimumWageField = {
     ...minimumWage.props,
     label: t('calculators.tariff.minimumWage', { year }),
-    placeholder: formatAmountInput(LATEST_MINIMUM_WAGE.grossKurus),
+    hint: formatLatestValue(LATEST_MINIMUM_WAGE.grossKurus),
   };
   const limitFields = LATEST_BRACKET_LIMITS_KURUS.map((latestKurus, index) => ({
     label: t('calculators.tariff.bracketLimit', { position: index + 1 }),
-    placeholder: formatAmountInput(latestKurus),
+    hint: formatLatestValue(latestKurus),
     value: limitTexts?.[index] ?? '',
     error:
       limits[index]?.error ??
