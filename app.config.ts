@@ -44,12 +44,14 @@ const config: ExpoConfig = {
   locales: { tr: './locales/tr.json', en: './locales/en.json' },
   ios: {
     bundleIdentifier: 'app.arife',
+    buildNumber: '1',
     config: { usesNonExemptEncryption: false },
     // AsyncStorage's default, stated so that an upgrade cannot put the data in iCloud backups.
     infoPlist: { RCTAsyncStorageExcludeFromBackup: true },
   },
   android: {
     package: 'app.arife',
+    versionCode: 1,
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/adaptive-icon.png',

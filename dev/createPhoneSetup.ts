@@ -7,6 +7,6 @@ import { FakeBilling } from './FakeBilling';
 export function createPhoneSetup(): DevSetup {
   void preventAutoHideAsync();
   const deviceServices = createDeviceServices();
-  const billing = new FakeBilling(deviceServices.clock);
+  const billing = new FakeBilling(deviceServices.clock, deviceServices.storage);
   return { services: { ...deviceServices, billing }, controls: billing.controls, showsMenu: true };
 }

@@ -41,7 +41,7 @@ export async function selectOption(label, optionLabel) {
   const picker = screen.UNSAFE_getAllByProps({ prompt: label })[0];
   const index = picker.props.children.findIndex(({ props }) => props.label === optionLabel);
   if (index === -1) throw new Error(`Field "${label}" has no option "${optionLabel}".`);
-  act(() => picker.props.onValueChange(picker.props.children[index].props.value, index));
+  act(() => void picker.props.onValueChange(picker.props.children[index].props.value, index));
   await closeIosPicker();
 }
 

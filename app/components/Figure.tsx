@@ -28,7 +28,6 @@ export function Figure({ value, unit, size = 'display', color = 'foreground' }: 
   );
   return (
     <View
-      accessible
       className={`flex-row flex-wrap items-baseline ${size === 'figure' ? 'gap-x-1' : 'gap-x-2'}`}
     >
       <Text variant={fittingSize?.variant ?? 'figure'} color={color}>

@@ -9,6 +9,8 @@ import { Touchable } from './Touchable';
 export interface ListRowProps {
   title: string;
   subtitle?: string;
+  /** For a subtitle that repeats a user's text, which the next screen shows in full. */
+  subtitleLineLimit?: number;
   icon?: IconName;
   accent?: Accent;
   /** Replaces the chevron of a pressable row. */
@@ -20,6 +22,7 @@ export interface ListRowProps {
 export function ListRow({
   title,
   subtitle,
+  subtitleLineLimit,
   icon,
   accent = 'blue',
   trailing,
@@ -36,7 +39,7 @@ export function ListRow({
             {title}
           </Text>
           {subtitle !== undefined && (
-            <Text variant="footnote" color="muted">
+            <Text variant="footnote" color="muted" numberOfLines={subtitleLineLimit}>
               {subtitle}
             </Text>
           )}

@@ -6,9 +6,10 @@ import {
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
 import { type PropsWithChildren, useEffect, useRef, useState } from 'react';
-import { BackHandler, Keyboard, Platform, View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLocalizer } from '../context/LocalizerContext';
+import { useAndroidBack } from '../hooks/useAndroidBack';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -64,14 +65,7 @@ export function Sheet({ isOpen, title, onClose, children }: SheetProps) {
     modalRef.current?.present();
   }, [isOpen]);
 
-  useEffect(() => {
-    if (!isOpen || Platform.OS !== 'android') return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [isOpen, onClose]);
+  useAndroidBack(isOpen, onClose);
 
   function handleDismiss() {
     setIsMounted(false);

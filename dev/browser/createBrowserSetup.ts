@@ -31,7 +31,7 @@ export function createBrowserSetup(): DevSetup {
   const clock = createClock(parameters.get('today'));
   const previewStorage = createPreviewStorage(parameters);
   const standIns = {
-    billing: new FakeBilling(clock),
+    billing: new FakeBilling(clock, previewStorage.storage),
     notifier: new FakeNotifier(),
     calendar: new FakeCalendar(),
     rateSource: new SampleRateSource(clock),
