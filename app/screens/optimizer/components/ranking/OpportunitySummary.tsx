@@ -57,7 +57,7 @@ export function OpportunitySummary({
             {dates}
           </Text>
           {schoolBreakName !== null && (
-            <Pill accent="violet" icon="school-outline" label={schoolBreakName} />
+            <Pill accent="violet" className="mt-1" icon="school-outline" label={schoolBreakName} />
           )}
         </View>
       </View>
