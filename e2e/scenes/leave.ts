@@ -33,6 +33,10 @@ async function pickRange({ t, pickDate }: Preview, start: string, end: string) {
 export const scenes: Scene[] = [
   { name: 'leave-list', parameters: { profile: 'sample', screen: 'MyLeave' } },
   { name: 'leave-list-empty', parameters: { profile: 'empty', screen: 'MyLeave' } },
+  {
+    name: 'leave-list-full-balance',
+    parameters: { profile: 'empty', screen: 'MyLeave', data: { profile } },
+  },
   { name: 'leave-list-large', parameters: { profile: 'large', screen: 'MyLeave' } },
   {
     name: 'leave-list-first-year',

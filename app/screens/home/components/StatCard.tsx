@@ -55,9 +55,15 @@ export function EmptyStatCard({
   ...heading
 }: StatHeadingProps & { actionLabel: string; onPress(): unknown }) {
   return (
-    <Card className="flex-1 justify-between gap-3">
+    <Card className="flex-1 gap-3">
       <StatHeading {...heading} />
-      <Button label={actionLabel} variant="secondary" size="small" onPress={onPress} />
+      <Button
+        label={actionLabel}
+        variant="secondary"
+        size="small"
+        className="grow"
+        onPress={onPress}
+      />
     </Card>
   );
 }

@@ -48,13 +48,13 @@ export function RecordActions({ record, form, onCancelLeave }: RecordActionsProp
         actions={[
           {
             label: t(saving.isSaved ? 'calendarEvents.isSaved' : 'calendarEvents.save'),
-            icon: saving.isSaved ? 'checkmark-done' : 'calendar-outline',
+            icon: saving.isSaved ? 'checkmark-circle' : 'calendar-outline',
             accent: 'green',
             onPress: saving.saveToCalendar,
           },
           {
             label: t('leave.form.makeLetter'),
-            icon: 'document-outline',
+            icon: 'document-text-outline',
             accent: 'violet',
             onPress: openLetter,
           },
