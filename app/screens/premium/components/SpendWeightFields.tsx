@@ -27,7 +27,6 @@ const CategoryField = memo(function CategoryField({
     hint: t('insights.personalInflation.groupChange', {
       percent: formatSignedPercent(getGroupChangePercent(category)),
     }),
-    placeholder: '0',
     value: text,
     error,
     onChange: (nextText: string) => setText(category, nextText),
