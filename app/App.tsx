@@ -9,6 +9,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ErrorBoundary } from './components/ErrorBoundary';
 import { ToastHost } from './components/ToastHost';
 import { LocalizerProvider } from './context/LocalizerContext';
+import { RateContext } from './context/RateContext';
 import { ServicesContext, useServices } from './context/ServicesContext';
 import { StoreContext, useAppState } from './context/StoreContext';
 import { ThemeProvider, useTheme } from './context/ThemeContext';
@@ -18,6 +19,7 @@ import { AppNavigator } from './navigation/AppNavigator';
 import { RecoveryScreen } from './screens/backup/RecoveryScreen';
 import type { Services } from './services/Services';
 import { createAppStore } from './store/appStore';
+import { createRateStore } from './store/rateStore';
 
 interface AppProps {
   services: Services;
@@ -55,6 +57,7 @@ function AppContent({ initialNavigationState }: Omit<AppProps, 'services'>) {
 
 export function App({ services, initialNavigationState }: AppProps) {
   const [store] = useState(() => createAppStore(services.storage));
+  const [rateStore] = useState(() => createRateStore(store, services.rateSource));
 
   useEffect(() => {
     void store.getState().load();
@@ -63,19 +66,21 @@ export function App({ services, initialNavigationState }: AppProps) {
   return (
     <ServicesContext value={services}>
       <StoreContext value={store}>
-        <GestureHandlerRootView>
-          <SafeAreaProvider>
-            <KeyboardProvider>
-              <TodayProvider>
-                <LocalizerProvider>
-                  <ThemeProvider>
-                    <AppContent initialNavigationState={initialNavigationState} />
-                  </ThemeProvider>
-                </LocalizerProvider>
-              </TodayProvider>
-            </KeyboardProvider>
-          </SafeAreaProvider>
-        </GestureHandlerRootView>
+        <RateContext value={rateStore}>
+          <GestureHandlerRootView>
+            <SafeAreaProvider>
+              <KeyboardProvider>
+                <TodayProvider>
+                  <LocalizerProvider>
+                    <ThemeProvider>
+                      <AppContent initialNavigationState={initialNavigationState} />
+                    </ThemeProvider>
+                  </LocalizerProvider>
+                </TodayProvider>
+              </KeyboardProvider>
+            </SafeAreaProvider>
+          </GestureHandlerRootView>
+        </RateContext>
       </StoreContext>
     </ServicesContext>
   );

@@ -8,7 +8,7 @@ import { pickDate } from './userActions';
 export const FEBRUARY_LEAVE = { id: 'february', start: '2027-02-01', end: '2027-02-03', days: 3 };
 
 /** Leave from 8 to 12 March 2027, 1.5 days, for days off from 6 to 14 March. */
-export const RAMADAN_OPPORTUNITY = findOpportunities(createCalendar(), {
+const RAMADAN_OPPORTUNITY = findOpportunities(createCalendar(), {
   year: 2027,
   today: '2027-01-10',
   budgetDays: 2,

@@ -4,11 +4,7 @@ import { Notice } from './Notice';
 import { PermissionNotice } from './PermissionNotice';
 
 /** Renders nothing unless `saving.failure` is set. */
-export function CalendarNotice({
-  saving: { failure, saveToCalendar },
-}: {
-  saving: CalendarSaving;
-}) {
+export function CalendarNotice({ saving: { failure, action } }: { saving: CalendarSaving }) {
   const { t } = useLocalizer();
   if (failure === null) return null;
   const message = t(`calendarEvents.${failure}`);
@@ -17,7 +13,7 @@ export function CalendarNotice({
     <Notice
       tone={failure === 'failed' ? 'error' : 'warning'}
       message={message}
-      action={{ label: t('common.retry'), onPress: saveToCalendar }}
+      action={{ label: t('common.retry'), onPress: action.onPress }}
     />
   );
 }

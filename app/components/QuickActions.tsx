@@ -20,7 +20,7 @@ export function QuickActions({ actions }: { actions: readonly QuickAction[] }) {
           key={icon}
           hasHaptic
           onPress={onPress}
-          className="flex-1 items-center gap-1.5 py-3.5"
+          className="flex-1 items-center gap-1.5 px-0.5 py-3.5"
         >
           <IconCircle icon={icon} accent={accent} />
           <Text

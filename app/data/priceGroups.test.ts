@@ -1,7 +1,7 @@
 import { calculatePersonalInflation } from '../domain/inflation/personalInflation';
 import { LATEST_PRICE_INDEX_MONTH } from '../domain/inflation/priceIndex';
 import { SPENDING_CATEGORIES } from '../domain/inflation/spendWeight';
-import { sumValues } from '../domain/kurusArithmetic';
+import { sumValues } from '../domain/sums';
 import { PRICE_GROUP_MONTH, PRICE_GROUPS } from './priceGroups';
 
 describe('PRICE_GROUPS', () => {

@@ -23,10 +23,6 @@ export function increaseByPercent(kurus: number, percent: number): number {
   return multiplyByPercent(kurus, 100 + percent);
 }
 
-export function sumValues(values: readonly number[]): number {
-  return values.reduce((sum, value) => sum + value, 0);
-}
-
 /** Returns the change from `before` to `after` in percent, to two decimals as TÜİK publishes it. */
 export function calculatePercentChange(before: number, after: number): number {
   return (Math.round((after * 10_000) / before) - 10_000) / 100;

@@ -12,8 +12,12 @@ import { useWorkCalendar } from './useWorkCalendar';
 export interface CalendarSaving {
   isSaved: boolean;
   failure: CalendarFailure | null;
-  /** Saves one event per leave and shows the success toast. Saving again rewrites the same events. */
-  saveToCalendar(): Promise<void>;
+  /** The props of the control. A press saves one event per leave; another press rewrites the same events. */
+  action: {
+    label: string;
+    icon: 'checkmark-circle' | 'calendar-outline';
+    onPress(): Promise<void>;
+  };
 }
 
 /** `prepareLeaves` runs at the tap and gives the leaves to save; `null` stops the save. */
@@ -37,7 +41,16 @@ export function useLeaveCalendarSaving(
     showToast({ message: t('calendarEvents.saved', { count: latestLeaves.length }) });
   }
 
-  return { isSaved: leaves.length > 0 && leaves.every(hasEvent), failure, saveToCalendar };
+  const isSaved = leaves.length > 0 && leaves.every(hasEvent);
+  return {
+    isSaved,
+    failure,
+    action: {
+      label: t(isSaved ? 'calendarEvents.isSaved' : 'calendarEvents.save'),
+      icon: isSaved ? 'checkmark-circle' : 'calendar-outline',
+      onPress: saveToCalendar,
+    },
+  };
 }
 
 export function useCalendarSaving(opportunities: readonly Opportunity[]): CalendarSaving {

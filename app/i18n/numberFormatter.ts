@@ -7,7 +7,11 @@ export interface NumberFormatter {
   /** `+4`, `−3,5` or `0`. */
   formatSignedNumber(value: number, maximumFractionDigits?: number): string;
   /** `%31,13` or `31.13%`. `percent` is 31.13, not 0.3113. */
-  formatPercent(percent: number, maximumFractionDigits?: number): string;
+  formatPercent(
+    percent: number,
+    maximumFractionDigits?: number,
+    minimumFractionDigits?: number,
+  ): string;
   formatSignedPercent(percent: number, maximumFractionDigits?: number): string;
   /** `₺72.500`. `auto` shows kuruş only when there are any; `lira` rounds them away. */
   formatMoney(kurus: number, precision?: 'auto' | 'kurus' | 'lira'): string;
@@ -40,8 +44,12 @@ export function createNumberFormatter(language: Language): NumberFormatter {
     return `${value < 0 ? MINUS_SIGN : plusSign}${magnitudeText}`;
   }
 
-  function formatPercentMagnitude(percent: number, maximumFractionDigits: number) {
-    const text = formatMagnitude(percent, 0, maximumFractionDigits);
+  function formatPercentMagnitude(
+    percent: number,
+    maximumFractionDigits: number,
+    minimumFractionDigits = 0,
+  ) {
+    const text = formatMagnitude(percent, minimumFractionDigits, maximumFractionDigits);
     return language === 'tr' ? `%${text}` : `${text}%`;
   }
 
@@ -56,8 +64,8 @@ export function createNumberFormatter(language: Language): NumberFormatter {
     formatNumber: (value, digitCount = 2) => addSign(value, formatMagnitude(value, 0, digitCount)),
     formatSignedNumber: (value, digitCount = 2) =>
       addSign(value, formatMagnitude(value, 0, digitCount), '+'),
-    formatPercent: (percent, digitCount = 2) =>
-      addSign(percent, formatPercentMagnitude(percent, digitCount)),
+    formatPercent: (percent, digitCount = 2, minimumDigitCount) =>
+      addSign(percent, formatPercentMagnitude(percent, digitCount, minimumDigitCount)),
     formatSignedPercent: (percent, digitCount = 2) =>
       addSign(percent, formatPercentMagnitude(percent, digitCount), '+'),
     formatMoney: (kurus, precision = 'auto') => addSign(kurus, `₺${formatLira(kurus, precision)}`),

@@ -1,4 +1,5 @@
 import { LIMITS } from '../domain/limits';
+import { sumValues } from '../domain/sums';
 import type { UserData } from '../domain/userData';
 import { userDataSchema } from './schemas/userDataSchema';
 
@@ -27,8 +28,7 @@ export type DataIssue =
 function findListOverLimit(data: Partial<Record<keyof UserData, unknown>>): DataIssue | null {
   const countItems = (value: unknown) => (Array.isArray(value) ? value.length : 0);
   const limit = LIST_LIMITS.find(
-    ({ fields, maximum }) =>
-      fields.map((field) => countItems(data[field])).reduce((sum, count) => sum + count) > maximum,
+    ({ fields, maximum }) => sumValues(fields.map((field) => countItems(data[field]))) > maximum,
   );
   return limit ? { reason: 'overLimit', list: limit.list, maximum: limit.maximum } : null;
 }

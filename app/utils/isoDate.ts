@@ -80,6 +80,12 @@ export function getWeekdayIndex(dayIndex: number): number {
 }
 
 export const SATURDAY_INDEX = 5;
+export const DAYS_PER_WEEK = 7;
+
+/** Returns the Monday of the week of `date`. */
+export function getWeekStart(date: IsoDate): IsoDate {
+  return addDays(date, -getWeekdayIndex(toDayIndex(date)));
+}
 
 export function addDays(date: IsoDate, dayCount: number): IsoDate {
   return fromDayIndex(toDayIndex(date) + dayCount);
@@ -106,9 +112,13 @@ export function countDaysBetween(start: IsoDate, end: IsoDate): number {
   return toDayIndex(end) - toDayIndex(start);
 }
 
-export function listDates({ start, end }: DateRange): IsoDate[] {
-  const startIndex = toDayIndex(start);
-  const length = countDaysBetween(start, end) + 1;
+export function countCalendarDays({ start, end }: DateRange): number {
+  return countDaysBetween(start, end) + 1;
+}
+
+export function listDates(range: DateRange): IsoDate[] {
+  const startIndex = toDayIndex(range.start);
+  const length = countCalendarDays(range);
   return Array.from({ length }, (_, offset) => fromDayIndex(startIndex + offset));
 }
 

@@ -1,5 +1,10 @@
-import { addDays, type DateRange, type IsoDate, listDates } from '../../utils/isoDate';
-import { countCalendarDays } from '../leave/leaveRecord';
+import {
+  addDays,
+  countCalendarDays,
+  type DateRange,
+  type IsoDate,
+  listDates,
+} from '../../utils/isoDate';
 import { LIMITS } from '../limits';
 
 export type MarkedList = 'companyDaysOff' | 'blockedDates';

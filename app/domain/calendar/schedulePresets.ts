@@ -1,11 +1,18 @@
 import {
   addDays,
+  DAYS_PER_WEEK,
   getWeekdayIndex,
   type IsoDate,
   SATURDAY_INDEX,
   toDayIndex,
 } from '../../utils/isoDate';
-import { createWeeklySchedule, toCycle, type Workload, type WorkSchedule } from './workSchedule';
+import {
+  createWeeklySchedule,
+  getCycleWorkload,
+  toCycle,
+  type Workload,
+  type WorkSchedule,
+} from './workSchedule';
 
 export type RotatingSchedule = WorkSchedule & { type: 'rotating' };
 
@@ -18,8 +25,6 @@ export type ScheduleKind = (typeof SCHEDULE_KINDS)[number];
 
 export const ROTATION_PRESETS = ['fourOnTwoOff', 'twoOnTwoOff', 'alternateSaturdays'] as const;
 export type RotationPreset = (typeof ROTATION_PRESETS)[number];
-
-export const DAYS_PER_WEEK = 7;
 
 const getWeekCycle = (saturday: Workload) => toCycle(createWeeklySchedule(saturday)).cycle;
 
@@ -81,5 +86,5 @@ export function resizeCycle(cycle: readonly Workload[], length: number): Workloa
 /** Returns the workload that `schedule` alone gives `date`, ignoring holidays. */
 export function getScheduledWorkload(schedule: WorkSchedule, date: IsoDate): Workload {
   const { anchorDate, cycle } = toCycle(schedule);
-  return cycle.at((toDayIndex(date) - toDayIndex(anchorDate)) % cycle.length) ?? 'off';
+  return getCycleWorkload(cycle, toDayIndex(date) - toDayIndex(anchorDate));
 }

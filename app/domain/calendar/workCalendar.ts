@@ -7,7 +7,7 @@ import {
 } from '../../utils/isoDate';
 import { DEFAULT_EMPLOYER_POLICY, type EmployerPolicy } from './employerPolicy';
 import { getHolidayDay, type Holiday } from './holidays';
-import { toCycle, type Workload, type WorkSchedule } from './workSchedule';
+import { getCycleWorkload, toCycle, type Workload, type WorkSchedule } from './workSchedule';
 
 /**
  * Only a `work` day takes leave. A `workedHoliday` is a full holiday on which the user works; it is
@@ -72,8 +72,7 @@ export function createWorkCalendar({
   const cachedDays = new Map<number, CalendarDay>();
 
   function getScheduledDays(dayIndex: number): number {
-    const cycleIndex = (((dayIndex - anchorIndex) % cycle.length) + cycle.length) % cycle.length;
-    return WORKLOAD_DAYS[cycle[cycleIndex] ?? 'off'];
+    return WORKLOAD_DAYS[getCycleWorkload(cycle, dayIndex - anchorIndex)];
   }
 
   function getKind(dayIndex: number, isScheduled: boolean, isFullHoliday: boolean): DayKind {

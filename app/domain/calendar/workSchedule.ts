@@ -41,6 +41,11 @@ export function toCycle(schedule: WorkSchedule): { anchorDate: IsoDate; cycle: W
   };
 }
 
+/** Returns the workload of a day that is `offset` days after the anchor; `offset` may be negative. */
+export function getCycleWorkload(cycle: readonly Workload[], offset: number): Workload {
+  return cycle.at(offset % cycle.length) ?? 'off';
+}
+
 export function hasWorkingDay(schedule: WorkSchedule): boolean {
   return toCycle(schedule).cycle.some((workload) => workload !== 'off');
 }

@@ -1,5 +1,6 @@
 import { PRICE_GROUP_MONTH, PRICE_GROUPS } from '../../data/priceGroups';
-import { calculatePercentChange, sumValues } from '../kurusArithmetic';
+import { calculatePercentChange } from '../kurusArithmetic';
+import { sumValues } from '../sums';
 import { findInflationPercent } from './inflationRate';
 import {
   getShare,

@@ -1,4 +1,4 @@
-import { sumValues } from '../kurusArithmetic';
+import { sumValues } from '../sums';
 
 /** The 13 main groups of TÜİK's consumer price index, in the order of their codes. */
 export const SPENDING_CATEGORIES = [

@@ -1,5 +1,6 @@
 import { countDaysBetween, type IsoDate } from '../../utils/isoDate';
 import type { WorkCalendar } from '../calendar/workCalendar';
+import { sumField, sumValues } from '../sums';
 import { type Accrual, countServiceYears, type Employment, getAccrual } from './leaveEntitlement';
 import {
   getLeaveStatus,
@@ -59,8 +60,7 @@ export function roundDays(days: number): number {
   return Math.round(days * 100) / 100;
 }
 
-const sumDays = (items: readonly { days: number }[]) =>
-  items.reduce((sum, { days }) => sum + days, 0);
+const sumDays = (items: readonly { days: number }[]) => sumField(items, 'days');
 
 /** Sums `deductions` by the leave year of their start date. `accruals` are in date order. */
 function listLeaveYears(accruals: Accrual[], deductions: Deduction[]): LeaveYear[] {
@@ -144,7 +144,7 @@ export function isAwaitingFirstCredit(balance: LeaveBalance): boolean {
 }
 
 export function getTotalSickRefund(balance: LeaveBalance): number {
-  return [...balance.sickRefunds.values()].reduce((sum, days) => sum + days, 0);
+  return sumValues([...balance.sickRefunds.values()]);
 }
 
 /** Returns the part of this year's available days that is neither used nor planned, 0 to 1. */

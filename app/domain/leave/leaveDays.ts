@@ -6,6 +6,7 @@ import {
   toDayIndex,
 } from '../../utils/isoDate';
 import type { CalendarDay, WorkCalendar } from '../calendar/workCalendar';
+import { sumField } from '../sums';
 
 export interface DayDeduction {
   date: IsoDate;
@@ -34,10 +35,7 @@ export function listDeductions(calendar: WorkCalendar, range: DateRange): DayDed
 }
 
 export function calculateLeaveDays(calendar: WorkCalendar, start: IsoDate, end: IsoDate): number {
-  return listDeductions(calendar, { start, end }).reduce(
-    (sum, { leaveDays }) => sum + leaveDays,
-    0,
-  );
+  return sumField(listDeductions(calendar, { start, end }), 'leaveDays');
 }
 
 /** Whether the user is at work on `day` without leave. */

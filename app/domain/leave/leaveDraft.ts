@@ -1,10 +1,15 @@
 import { HOURS_PER_WORKING_DAY } from '../../data/leaveLaw';
-import { addDays, type DateRange, getYear, type IsoDate } from '../../utils/isoDate';
+import {
+  addDays,
+  countCalendarDays,
+  type DateRange,
+  getYear,
+  type IsoDate,
+} from '../../utils/isoDate';
 import { hasHolidayTable } from '../calendar/holidays';
 import type { WorkCalendar } from '../calendar/workCalendar';
 import { calculateLeaveDays, type DayDeduction, findLeaveRange, listDeductions } from './leaveDays';
 import {
-  countCalendarDays,
   findOverlappingAnnualLeave,
   isActiveAnnualLeave,
   type LeaveRecord,

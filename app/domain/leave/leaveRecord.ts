@@ -1,9 +1,4 @@
-import {
-  areRangesOverlapping,
-  countDaysBetween,
-  type DateRange,
-  type IsoDate,
-} from '../../utils/isoDate';
+import { areRangesOverlapping, type DateRange, type IsoDate } from '../../utils/isoDate';
 
 export const LEAVE_TYPES = ['annual', 'unpaid', 'sick', 'excuse', 'hourly'] as const;
 export type LeaveType = (typeof LEAVE_TYPES)[number];
@@ -49,10 +44,6 @@ export interface LeaveTracking {
 /** Whether `record` occupies its dates, so that the optimizer plans around them. */
 export function isBookingDates(record: LeaveRecord): boolean {
   return record.status !== 'cancelled' && record.type !== 'hourly';
-}
-
-export function countCalendarDays({ start, end }: DateRange): number {
-  return countDaysBetween(start, end) + 1;
 }
 
 /** Returns the status on `today`: planned leave becomes taken once its last day has passed. */

@@ -1,8 +1,8 @@
-import type { DateRange, IsoDate } from '../../utils/isoDate';
+import { countCalendarDays, type DateRange, type IsoDate } from '../../utils/isoDate';
 import type { WorkCalendar } from '../calendar/workCalendar';
 import { calculateLeaveDays, findLeaveRange, getReturnDate } from '../leave/leaveDays';
 import { isHalfDayLeave } from '../leave/leaveDraft';
-import { countCalendarDays, type LeaveRecord } from '../leave/leaveRecord';
+import { type LeaveRecord } from '../leave/leaveRecord';
 
 type RequestedLeave = Pick<LeaveRecord, 'type' | 'excuseReason' | 'days' | 'hours'> & DateRange;
 

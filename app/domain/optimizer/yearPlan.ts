@@ -1,6 +1,7 @@
 import type { IsoDate } from '../../utils/isoDate';
 import { hasHolidayTable } from '../calendar/holidays';
 import type { WorkCalendar } from '../calendar/workCalendar';
+import { sumField } from '../sums';
 import {
   type Candidates,
   containsHoliday,
@@ -39,6 +40,14 @@ export interface YearPlanQuery extends SlotOptions {
   requiresTenDayLeave: boolean;
 }
 
+export function createYearPlan(opportunities: Opportunity[]): YearPlan {
+  return {
+    daysOff: sumField(opportunities, 'daysOff'),
+    leaveDays: sumField(opportunities, 'leaveDays'),
+    opportunities,
+  };
+}
+
 function getRunCondition(candidates: Candidates, strategy: PlanStrategy): RunCondition {
   switch (strategy) {
     case 'holidayBridges':
@@ -72,10 +81,5 @@ export function optimizeYearPlan(calendar: WorkCalendar, query: YearPlanQuery): 
   const opportunities = selectPlanRuns(candidates, table, budget).map((run) =>
     createOpportunity(candidates, run),
   );
-  if (opportunities.length === 0) return null;
-  return {
-    daysOff: opportunities.reduce((sum, { daysOff }) => sum + daysOff, 0),
-    leaveDays: opportunities.reduce((sum, { leaveDays }) => sum + leaveDays, 0),
-    opportunities,
-  };
+  return opportunities.length === 0 ? null : createYearPlan(opportunities);
 }

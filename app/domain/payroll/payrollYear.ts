@@ -1,4 +1,5 @@
-import { multiplyByRatio, sumValues } from '../kurusArithmetic';
+import { multiplyByRatio } from '../kurusArithmetic';
+import { sumValues } from '../sums';
 import { calculateGrossToNet } from './grossToNet';
 import { calculateNetToGross } from './netToGross';
 import type { PayrollOptions, Payslip } from './payslip';

@@ -1,10 +1,10 @@
 import { getYear, type IsoDate, type IsoMonth, shiftMonth, toIsoMonth } from '../../utils/isoDate';
 import { KURUS_PER_LIRA } from '../../utils/money';
 import { getPriceIndex } from '../inflation/priceIndex';
-import { sumValues } from '../kurusArithmetic';
 import type { MonthlyValue } from '../monthlyValue';
 import { listMonthlyRates } from '../rates/monthlyRates';
 import { type Asset, ASSETS, findRate, type RateSnapshot } from '../rates/rateSnapshot';
+import { sumValues } from '../sums';
 import { findSalaryInEffect, type SalaryEntry } from './salaryEntry';
 import { divideSalaryByPrices } from './salaryHistory';
 

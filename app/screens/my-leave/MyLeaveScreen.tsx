@@ -2,19 +2,15 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
-import { CardSegment } from '../../components/CardSegment';
 import { ChipGroup } from '../../components/ChipGroup';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
-import { ListScreen } from '../../components/Screen';
+import { LeaveRecordList } from '../../components/LeaveRecordList';
 import { TabHeader } from '../../components/ScreenHeader';
-import { SectionTitle } from '../../components/SectionTitle';
 import { useLocalizer } from '../../context/LocalizerContext';
 import { useUserData } from '../../context/StoreContext';
-import { useToday } from '../../context/TodayContext';
-import { groupLeaveRecords, LEAVE_TYPES, type LeaveRecord } from '../../domain/leave/leaveRecord';
+import { LEAVE_TYPES } from '../../domain/leave/leaveRecord';
 import { useLeaveBalance } from '../../hooks/useLeaveBalance';
-import type { IsoDate } from '../../utils/isoDate';
 import { BalanceCard } from './components/BalanceCard';
 import { HireDatePrompt } from './components/HireDatePrompt';
 import { LeaveRecordRow } from './components/LeaveRecordRow';
@@ -23,27 +19,16 @@ import { OverdraftNotice } from './components/OverdraftNotice';
 const FILTERS = ['all', ...LEAVE_TYPES] as const;
 type Filter = (typeof FILTERS)[number];
 
-function listItems(records: readonly LeaveRecord[], filter: Filter, today: IsoDate) {
-  const matchingRecords = records.filter(({ type }) => filter === 'all' || type === filter);
-  const groups = groupLeaveRecords(matchingRecords, today);
-  return (['upcoming', 'past'] as const).flatMap((group) =>
-    groups[group].map((record, index, { length }) => ({
-      record,
-      group,
-      isFirst: index === 0,
-      isLast: index === length - 1,
-    })),
-  );
-}
-
 export function MyLeaveScreen() {
   const { t } = useLocalizer();
   const navigation = useNavigation();
-  const today = useToday();
   const balance = useLeaveBalance();
   const records = useUserData(({ leaveRecords }) => leaveRecords);
   const [filter, setFilter] = useState<Filter>('all');
-  const items = useMemo(() => listItems(records, filter, today), [records, filter, today]);
+  const matchingRecords = useMemo(
+    () => (filter === 'all' ? records : records.filter(({ type }) => type === filter)),
+    [records, filter],
+  );
   const hasRecords = records.length > 0;
 
   const addButton = (
@@ -99,20 +84,12 @@ export function MyLeaveScreen() {
   );
 
   return (
-    <ListScreen
+    <LeaveRecordList
       header={<TabHeader title={t('common.tabs.myLeave')} actions={addButton} />}
       ListHeaderComponent={summary}
       ListEmptyComponent={emptyState}
-      data={items}
-      keyExtractor={({ record }) => record.id}
-      renderItem={({ item: { record, group, isFirst, isLast } }) => (
-        <View className="gap-2">
-          {isFirst && <SectionTitle>{t(`leave.list.${group}`)}</SectionTitle>}
-          <CardSegment isFirst={isFirst} isLast={isLast}>
-            <LeaveRecordRow record={record} balance={balance} />
-          </CardSegment>
-        </View>
-      )}
+      records={matchingRecords}
+      renderRow={(record) => <LeaveRecordRow record={record} balance={balance} />}
     />
   );
 }

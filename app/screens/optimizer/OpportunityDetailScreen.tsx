@@ -5,6 +5,7 @@ import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { useLocalizer } from '../../context/LocalizerContext';
 import { getReturnDate } from '../../domain/leave/leaveDays';
+import { useCalendarSaving } from '../../hooks/useCalendarSaving';
 import { useWorkCalendar } from '../../hooks/useWorkCalendar';
 import type { ScreenProps } from '../../routes';
 import { getBreakName } from './breakText';
@@ -12,14 +13,13 @@ import { AddToLeaveFooter } from './components/detail/AddToLeaveFooter';
 import { OpportunityCalendar } from './components/detail/OpportunityCalendar';
 import { OpportunityDates } from './components/detail/OpportunityDates';
 import { OpportunityHero } from './components/detail/OpportunityHero';
-import { useCalendarAction } from './hooks/useCalendarAction';
 
 export function OpportunityDetailScreen({ navigation, route }: ScreenProps<'OpportunityDetail'>) {
   const { opportunity } = route.params;
   const localizer = useLocalizer();
   const calendar = useWorkCalendar();
   const opportunities = useMemo(() => [opportunity], [opportunity]);
-  const [calendarAction, calendarSaving] = useCalendarAction(opportunities);
+  const calendarSaving = useCalendarSaving(opportunities);
   const { t } = localizer;
   const { leaveRange } = opportunity;
   const returnDate = getReturnDate(calendar, leaveRange.end);
@@ -35,7 +35,7 @@ export function OpportunityDetailScreen({ navigation, route }: ScreenProps<'Oppo
       <CalendarNotice saving={calendarSaving} />
       <QuickActions
         actions={[
-          { ...calendarAction, accent: 'green' },
+          { ...calendarSaving.action, accent: 'green' },
           {
             label: t('optimizer.detail.makeLetter'),
             icon: 'document-text-outline',

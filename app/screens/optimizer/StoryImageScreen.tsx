@@ -7,20 +7,13 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import { Text } from '../../components/Text';
 import { useLocalizer } from '../../context/LocalizerContext';
 import { useServices } from '../../context/ServicesContext';
-import type { Opportunity } from '../../domain/optimizer/opportunity';
-import type { YearPlan } from '../../domain/optimizer/yearPlan';
+import { createYearPlan } from '../../domain/optimizer/yearPlan';
 import { useExclusiveAction } from '../../hooks/useExclusiveAction';
 import type { ScreenProps } from '../../routes';
 import { describeExchange, getBreakName } from './breakText';
 import { StoryCanvas } from './components/story/StoryCanvas';
 import { STORY_SIZE } from './components/story/storyLayout';
 import { StoryPreview } from './components/story/StoryPreview';
-
-function createPlan(opportunities: Opportunity[]): YearPlan {
-  const sum = (field: 'leaveDays' | 'daysOff') =>
-    opportunities.reduce((total, opportunity) => total + opportunity[field], 0);
-  return { leaveDays: sum('leaveDays'), daysOff: sum('daysOff'), opportunities };
-}
 
 export function StoryImageScreen({ route }: ScreenProps<'StoryImage'>) {
   const { opportunities, planYear } = route.params;
@@ -29,7 +22,7 @@ export function StoryImageScreen({ route }: ScreenProps<'StoryImage'>) {
   const canvasRef = useRef<View>(null);
   const [hasFailed, setHasFailed] = useState(false);
   const { t } = localizer;
-  const plan = createPlan(opportunities);
+  const plan = createYearPlan(opportunities);
   const heading =
     planYear === undefined
       ? opportunities.map((opportunity) => getBreakName(localizer, opportunity)).join(', ')

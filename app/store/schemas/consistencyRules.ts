@@ -5,6 +5,7 @@ import {
   type LeaveTracking,
   MAXIMUM_SPAN_DAYS,
 } from '../../domain/leave/leaveRecord';
+import { sumField } from '../../domain/sums';
 
 // Rules that the forms guarantee and the screens rely on, which an edited backup can break.
 
@@ -23,7 +24,7 @@ export function hasBoundedCorrection({ correctionDays }: LeaveTracking): boolean
 /** Whether `weights` is empty, or has distinct categories whose shares sum to 1. */
 export function isCompleteBasket(weights: readonly SpendWeight[]): boolean {
   if (weights.length === 0) return true;
-  const shareSum = weights.reduce((sum, { share }) => sum + share, 0);
+  const shareSum = sumField(weights, 'share');
   const categories = new Set(weights.map(({ category }) => category));
   return categories.size === weights.length && Math.abs(shareSum - 1) <= SHARE_SUM_TOLERANCE;
 }

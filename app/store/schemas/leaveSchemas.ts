@@ -1,6 +1,5 @@
 import { z } from 'zod';
 import {
-  countCalendarDays,
   EXCUSE_REASONS,
   LEAVE_STATUSES,
   LEAVE_TYPES,
@@ -10,6 +9,7 @@ import {
 } from '../../domain/leave/leaveRecord';
 import type { SavedCalendarEvent } from '../../domain/leave/savedCalendarEvent';
 import { LIMITS } from '../../domain/limits';
+import { countCalendarDays } from '../../utils/isoDate';
 import {
   dateRangeShape,
   idSchema,

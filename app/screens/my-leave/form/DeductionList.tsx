@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import { Text } from '../../../components/Text';
 import { useLocalizer } from '../../../context/LocalizerContext';
 import type { DayDeduction } from '../../../domain/leave/leaveDays';
+import { sumField } from '../../../domain/sums';
 import type { Localizer } from '../../../i18n/localizer';
 import { getDay, getMonth, getWeekdayIndex, toDayIndex } from '../../../utils/isoDate';
 
@@ -77,7 +78,7 @@ export function DeductionList({ deductions }: { deductions: readonly DayDeductio
       {hiddenDeductions.length > 0 && (
         <DeductionRow
           label={t('leave.preview.moreDays', { count: hiddenDeductions.length })}
-          leaveDays={hiddenDeductions.reduce((sum, { leaveDays }) => sum + leaveDays, 0)}
+          leaveDays={sumField(hiddenDeductions, 'leaveDays')}
         />
       )}
     </View>

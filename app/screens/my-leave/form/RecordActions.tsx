@@ -46,12 +46,7 @@ export function RecordActions({ record, form, onCancelLeave }: RecordActionsProp
     <>
       <QuickActions
         actions={[
-          {
-            label: t(saving.isSaved ? 'calendarEvents.isSaved' : 'calendarEvents.save'),
-            icon: saving.isSaved ? 'checkmark-circle' : 'calendar-outline',
-            accent: 'green',
-            onPress: saving.saveToCalendar,
-          },
+          { ...saving.action, accent: 'green' },
           {
             label: t('leave.form.makeLetter'),
             icon: 'document-text-outline',

@@ -3,8 +3,12 @@ import { ListRow } from '../../../components/ListRow';
 import { useLocalizer } from '../../../context/LocalizerContext';
 import { useToday } from '../../../context/TodayContext';
 import type { MarkedList } from '../../../domain/calendar/markedDates';
-import { countCalendarDays } from '../../../domain/leave/leaveRecord';
-import { type DateRange, getWeekdayIndex, toDayIndex } from '../../../utils/isoDate';
+import {
+  countCalendarDays,
+  type DateRange,
+  getWeekdayIndex,
+  toDayIndex,
+} from '../../../utils/isoDate';
 import { MARKED_LIST_STYLES } from '../markedListStyles';
 
 interface MarkedRangeRowProps {

@@ -1,17 +1,18 @@
 import { View } from 'react-native';
 import { Card } from '../../../components/Card';
 import { Text } from '../../../components/Text';
+import { WeekdayHeader } from '../../../components/WeekdayHeader';
 import { useLocalizer } from '../../../context/LocalizerContext';
 import { useToday } from '../../../context/TodayContext';
-import { DAYS_PER_WEEK, getScheduledWorkload } from '../../../domain/calendar/schedulePresets';
-import { WEEKDAYS, type WorkSchedule } from '../../../domain/calendar/workSchedule';
+import { getScheduledWorkload } from '../../../domain/calendar/schedulePresets';
+import { type WorkSchedule } from '../../../domain/calendar/workSchedule';
 import {
   addDays,
+  DAYS_PER_WEEK,
   getDay,
-  getWeekdayIndex,
+  getWeekStart,
   getYear,
   listDates,
-  toDayIndex,
 } from '../../../utils/isoDate';
 import { GridCell } from './GridCell';
 import { WorkloadTile } from './WorkloadTile';
@@ -20,9 +21,9 @@ const WEEK_COUNT = 4;
 
 /** Shows `schedule` on the real dates of this week and the following ones. */
 export function SchedulePreview({ schedule }: { schedule: WorkSchedule }) {
-  const { t, formatDate, formatDateRange, getWeekdayName } = useLocalizer();
+  const { t, formatDate, formatDateRange } = useLocalizer();
   const today = useToday();
-  const start = addDays(today, -getWeekdayIndex(toDayIndex(today)));
+  const start = getWeekStart(today);
   const range = { start, end: addDays(start, WEEK_COUNT * DAYS_PER_WEEK - 1) };
   const currentYear = getYear(today);
 
@@ -32,19 +33,7 @@ export function SchedulePreview({ schedule }: { schedule: WorkSchedule }) {
         {formatDateRange(range, { currentYear })}
       </Text>
       <View className="-mx-1 flex-row flex-wrap py-2">
-        {WEEKDAYS.map((weekday, weekdayIndex) => (
-          <GridCell key={weekday} columnCount={DAYS_PER_WEEK}>
-            <Text
-              aria-hidden
-              variant="caption"
-              color="muted"
-              maxFontSizeMultiplier={1.2}
-              className="pb-1 text-center"
-            >
-              {getWeekdayName(weekdayIndex, 'short')}
-            </Text>
-          </GridCell>
-        ))}
+        <WeekdayHeader />
         {listDates(range).map((date) => {
           const workload = getScheduledWorkload(schedule, date);
           const label = `${formatDate(date, { currentYear, showsWeekday: true })}: ${t(`settings.schedule.workloads.${workload}`)}`;

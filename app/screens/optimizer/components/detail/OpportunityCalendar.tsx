@@ -5,6 +5,7 @@ import type { DateData } from 'react-native-calendars/src/types';
 import { Card } from '../../../../components/Card';
 import { type DayAppearance, DayCell, DayCellText } from '../../../../components/DayCell';
 import { Text } from '../../../../components/Text';
+import { WeekdayHeader } from '../../../../components/WeekdayHeader';
 import { createRequiredContext } from '../../../../context/createRequiredContext';
 import { useLocalizer } from '../../../../context/LocalizerContext';
 import type { WorkCalendar } from '../../../../domain/calendar/workCalendar';
@@ -12,16 +13,15 @@ import { categorizeDays } from '../../../../domain/optimizer/dayCategory';
 import type { Opportunity } from '../../../../domain/optimizer/opportunity';
 import {
   addDays,
-  getWeekdayIndex,
+  DAYS_PER_WEEK,
+  getWeekStart,
   getYear,
   type IsoDate,
   listDates,
-  toDayIndex,
   toIsoMonth,
 } from '../../../../utils/isoDate';
 import { Legend } from '../Legend';
 
-const WEEKDAY_INDEXES = [0, 1, 2, 3, 4, 5, 6];
 const LEGEND_ORDER = [
   'leave',
   'halfLeave',
@@ -48,8 +48,8 @@ function createAppearances(
   returnDate: IsoDate,
 ): Appearances {
   const weeks = {
-    start: addDays(opportunity.start, -getWeekdayIndex(toDayIndex(opportunity.start))),
-    end: addDays(returnDate, 6 - getWeekdayIndex(toDayIndex(returnDate))),
+    start: getWeekStart(opportunity.start),
+    end: addDays(getWeekStart(returnDate), DAYS_PER_WEEK - 1),
   };
   return new Map(
     categorizeDays(calendar, weeks, opportunity.leaveRange).map(({ date, category }) => {
@@ -62,25 +62,13 @@ function createAppearances(
 
 /** Replaces the library's header, whose month and weekday names come from a global locale. */
 function MonthHeader({ current }: { current: IsoDate }) {
-  const { formatMonth, getWeekdayName } = useLocalizer();
+  const { formatMonth } = useLocalizer();
   return (
-    <View className="gap-2 pb-1">
+    <View className="gap-2">
       <Text role="heading" weight="semibold" className="px-0.5">
         {formatMonth(current)}
       </Text>
-      <View aria-hidden className="flex-row">
-        {WEEKDAY_INDEXES.map((weekdayIndex) => (
-          <Text
-            key={weekdayIndex}
-            variant="caption"
-            color="muted"
-            maxFontSizeMultiplier={1.2}
-            className="flex-1 text-center"
-          >
-            {getWeekdayName(weekdayIndex, 'short')}
-          </Text>
-        ))}
-      </View>
+      <WeekdayHeader />
     </View>
   );
 }

@@ -5,8 +5,8 @@ import { CalendarNotice } from '../../../../components/CalendarNotice';
 import { SectionTitle } from '../../../../components/SectionTitle';
 import { useLocalizer } from '../../../../context/LocalizerContext';
 import type { YearPlan } from '../../../../domain/optimizer/yearPlan';
+import { useCalendarSaving } from '../../../../hooks/useCalendarSaving';
 import { useOpportunityRecords } from '../../../../hooks/useOpportunityRecords';
-import { useCalendarAction } from '../../hooks/useCalendarAction';
 import type { OptimizerQuery } from '../../hooks/useOptimizerQuery';
 import type { UpdateSettings } from '../../hooks/useOptimizerSettings';
 import { PlanHero } from './PlanHero';
@@ -30,7 +30,7 @@ export const PlanSummary = memo(function PlanSummary({
 }: PlanSummaryProps) {
   const { t } = useLocalizer();
   const { isAdded, addToMyLeave } = useOpportunityRecords(plan.opportunities);
-  const [calendarAction, calendarSaving] = useCalendarAction(plan.opportunities);
+  const calendarSaving = useCalendarSaving(plan.opportunities);
 
   function handleAdd() {
     onAdd(plan);
@@ -48,7 +48,10 @@ export const PlanSummary = memo(function PlanSummary({
       />
       <View className="gap-2">
         {!isAdded && <Button label={t('yearPlan.addAll')} icon="add" onPress={handleAdd} />}
-        <Button variant={calendarSaving.isSaved ? 'success' : 'secondary'} {...calendarAction} />
+        <Button
+          variant={calendarSaving.isSaved ? 'success' : 'secondary'}
+          {...calendarSaving.action}
+        />
       </View>
       <CalendarNotice saving={calendarSaving} />
       <SectionTitle>{t('yearPlan.breaks')}</SectionTitle>

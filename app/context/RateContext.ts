@@ -1,0 +1,4 @@
+import type { RateStore } from '../store/rateStore';
+import { createRequiredContext } from './createRequiredContext';
+
+export const [RateContext, useRateStore] = createRequiredContext<RateStore>('RateContext');
