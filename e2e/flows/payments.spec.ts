@@ -18,7 +18,7 @@ test('a tenant adds the rent, marks it as paid and undoes that', async ({ page }
   const rentRow = page.getByRole('button', { name: 'Kira 20 Ocak · ₺27.000' });
   await expect(page.getByRole('button', { name: t('common.openSettings') })).toBeVisible();
   await rentRow.click();
-  await press(t('payments.details.markPaid'));
+  await press(t('payments.details.markPaid', { month: 'Ocak' }));
   await expect(rentRow).toContainText('Ödendi');
   await press(t('common.undo'));
   await expect(rentRow).toContainText('10 gün');

@@ -21,6 +21,10 @@ export const scenes: Scene[] = [
     name: 'insight-pay-period-offline-one-entry',
     parameters: { ...payPeriod, ...oneEntry, rates: 'offline' },
   },
+  {
+    name: 'insight-pay-period-permission-prompt',
+    parameters: { ...payPeriod, notifications: 'undetermined' },
+  },
   { name: 'insight-pay-period-loading', parameters: { ...payPeriod, rates: 'timeout' } },
   { name: 'insight-pay-period-no-payday', parameters: { ...payPeriod, profile: 'empty' } },
   { name: 'insight-power', parameters: power },

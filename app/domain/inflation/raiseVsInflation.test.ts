@@ -74,6 +74,16 @@ describe('findLatestRaise', () => {
     });
   });
 
+  test('uses an upcoming raise when there is no earlier one', () => {
+    const entries = [createEntry('2026-07-01', 58), createEntry('2027-02-01', 72)];
+    expect(findLatestRaise(entries, '2027-01-10')).toEqual({
+      oldKurus: 58,
+      newKurus: 72,
+      startMonth: '2026-07',
+      raiseMonth: '2027-02',
+    });
+  });
+
   test('takes a single salary as the old one, from its month to today', () => {
     expect(findLatestRaise([createEntry('2026-07-01', 58)], '2027-01-10')).toEqual({
       oldKurus: 58,

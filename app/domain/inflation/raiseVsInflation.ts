@@ -1,5 +1,6 @@
 import {
   addDays,
+  addYears,
   getDateInMonth,
   type IsoDate,
   type IsoMonth,
@@ -8,7 +9,8 @@ import {
 } from '../../utils/isoDate';
 import { calculatePercentChange } from '../kurusArithmetic';
 import { findSalaryInEffect, type SalaryEntry } from '../salary/salaryEntry';
-import { FIRST_PRICE_INDEX_MONTH, getPriceIndex, LATEST_PRICE_INDEX_MONTH } from './priceIndex';
+import { calculateInflationPercent } from './inflationRate';
+import { FIRST_PRICE_INDEX_MONTH, LATEST_PRICE_INDEX_MONTH } from './priceIndex';
 
 /** The earliest month whose inflation the bundled indexes give. */
 const FIRST_RAISE_MONTH = shiftMonth(FIRST_PRICE_INDEX_MONTH, 1);
@@ -43,10 +45,8 @@ export function getPeriodInflation({
   const finalMonth = shiftMonth(raiseMonth, -1);
   const isComplete = finalMonth <= LATEST_PRICE_INDEX_MONTH;
   const lastMonth = isComplete ? finalMonth : LATEST_PRICE_INDEX_MONTH;
-  const baseIndex = getPriceIndex(shiftMonth(startMonth, -1));
-  const lastIndex = getPriceIndex(lastMonth);
-  if (baseIndex === null || lastIndex === null || lastMonth < startMonth) return null;
-  return { percent: calculatePercentChange(baseIndex, lastIndex), lastMonth, isComplete };
+  const percent = calculateInflationPercent(startMonth, lastMonth);
+  return percent === null ? null : { percent, lastMonth, isComplete };
 }
 
 /** Returns the months that a period can use, newest first, up to a year after `today`. */
@@ -62,24 +62,29 @@ export function calculateRealChangePercent(raisePercent: number, inflationPercen
   return calculatePercentChange(100 + inflationPercent, 100 + raisePercent);
 }
 
+/** Returns the raise that set the salary in effect on `date`, when the indexes cover its period. */
+function findRaiseInEffect(entries: readonly SalaryEntry[], date: IsoDate): Raise | null {
+  const salary = findSalaryInEffect(entries, date);
+  if (!salary) return null;
+  const raiseMonth = toIsoMonth(salary.effectiveDate);
+  const previousSalary = findSalaryInEffect(entries, addDays(getDateInMonth(raiseMonth, 1), -1));
+  if (!previousSalary) return null;
+  const startMonth = toIsoMonth(previousSalary.effectiveDate);
+  if (startMonth < FIRST_RAISE_MONTH) return null;
+  return { oldKurus: previousSalary.netKurus, newKurus: salary.netKurus, startMonth, raiseMonth };
+}
+
 /**
- * Returns the latest raise in `entries`. Without one, the current salary is the old salary and the
- * period ends in the month of `today`.
+ * Returns the latest raise in `entries`, or else one within a year after `today`. Without either,
+ * the current salary is the old salary and the period ends in the month of `today`.
  */
 export function findLatestRaise(entries: readonly SalaryEntry[], today: IsoDate): Raise {
+  const raise = findRaiseInEffect(entries, today) ?? findRaiseInEffect(entries, addYears(today, 1));
+  if (raise) return raise;
+
   const currentMonth = toIsoMonth(today);
   const salary = findSalaryInEffect(entries, today);
   const salaryMonth = toIsoMonth(salary?.effectiveDate ?? today);
-  const previousSalary = findSalaryInEffect(entries, addDays(getDateInMonth(salaryMonth, 1), -1));
-
-  if (salary && previousSalary && toIsoMonth(previousSalary.effectiveDate) >= FIRST_RAISE_MONTH) {
-    return {
-      oldKurus: previousSalary.netKurus,
-      newKurus: salary.netKurus,
-      startMonth: toIsoMonth(previousSalary.effectiveDate),
-      raiseMonth: salaryMonth,
-    };
-  }
   const isStartUsable = salaryMonth >= FIRST_RAISE_MONTH && salaryMonth < currentMonth;
   return {
     oldKurus: salary?.netKurus ?? null,

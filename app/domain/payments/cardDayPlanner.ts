@@ -15,6 +15,7 @@ import {
   LAST_DAY_OF_MONTH,
   type PaydayRule,
 } from '../payday/payday';
+import { sumValues } from '../sums';
 
 export const DEFAULT_STATEMENT_TO_DUE_DAYS = 10;
 export const MAXIMUM_STATEMENT_TO_DUE_DAYS = 30;
@@ -69,7 +70,7 @@ export function createStatementDayScorer({ paydayRule, today, statementToDueDays
     return {
       statementDay,
       minimumDaysHeld: Math.min(...daysHeld),
-      meanDaysHeld: daysHeld.reduce((total, dayCount) => total + dayCount) / STATEMENT_COUNT,
+      meanDaysHeld: sumValues(daysHeld) / STATEMENT_COUNT,
     };
   };
 }

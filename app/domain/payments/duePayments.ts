@@ -11,6 +11,7 @@ import {
   toIsoMonth,
 } from '../../utils/isoDate';
 import { getNextPayday, type PaydayRule } from '../payday/payday';
+import { sumValues } from '../sums';
 import type { PaymentReminder } from './paymentReminder';
 
 /** One month's payment of `reminder`. */
@@ -76,7 +77,7 @@ export function calculateDueTotal(
   );
   return {
     cutoffDate,
-    totalKurus: amounts.reduce<number>((total, amountKurus) => total + (amountKurus ?? 0), 0),
+    totalKurus: sumValues(amounts.map((amountKurus) => amountKurus ?? 0)),
     paymentCount: amounts.length,
     unknownAmountCount: amounts.filter((amountKurus) => amountKurus === null).length,
   };

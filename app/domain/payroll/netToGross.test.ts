@@ -86,14 +86,21 @@ describe('estimateGrossKurus', () => {
   };
 
   test('returns a stored gross', () => {
-    expect(estimateGrossKurus({ ...salary, grossKurus: 95_000_00 }, 2027)).toBe(95_000_00);
+    expect(estimateGrossKurus({ ...salary, grossKurus: 95_000_00 }, '2027-01-10')).toBe(95_000_00);
   });
 
   test('derives the January gross from the net', () => {
-    expect(estimateGrossKurus(salary, 2027)).toBe(93_292_46);
+    expect(estimateGrossKurus(salary, '2027-01-10')).toBe(93_292_46);
+  });
+
+  test('accounts for the tax bracket of a later month', () => {
+    expect(estimateGrossKurus({ ...salary, netKurus: 68_921_33 }, '2027-12-10')).toBeCloseTo(
+      100_000_00,
+      -1,
+    );
   });
 
   test('uses the first tariff for an earlier year', () => {
-    expect(estimateGrossKurus({ ...salary, netKurus: 4_253_40 }, 2020)).toBe(5_004_00);
+    expect(estimateGrossKurus({ ...salary, netKurus: 4_253_40 }, '2020-01-10')).toBe(5_004_00);
   });
 });

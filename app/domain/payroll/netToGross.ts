@@ -1,4 +1,6 @@
+import { getMonth, getYear, type IsoDate } from '../../utils/isoDate';
 import type { SalaryEntry } from '../salary/salaryEntry';
+import { calculatePayslipAtConstantGross } from './grossToNet';
 import {
   calculatePayslip,
   calculatePayslips,
@@ -22,9 +24,8 @@ const MAXIMUM_GROSS_TO_NET_RATIO = 3;
  */
 const ROUNDING_WINDOW_KURUS = 12;
 
-function findSmallestGross(netKurus: number, payrollMonth: PayrollMonth): number {
-  const reachesNet = (grossKurus: number) =>
-    calculatePayslip(grossKurus, payrollMonth).netKurus >= netKurus;
+function searchGross(netKurus: number, calculateNetKurus: (grossKurus: number) => number): number {
+  const reachesNet = (grossKurus: number) => calculateNetKurus(grossKurus) >= netKurus;
 
   let lowerKurus = netKurus;
   let upperKurus = netKurus * MAXIMUM_GROSS_TO_NET_RATIO;
@@ -40,22 +41,28 @@ function findSmallestGross(netKurus: number, payrollMonth: PayrollMonth): number
   return grossKurus;
 }
 
+function findSmallestGross(netKurus: number, payrollMonth: PayrollMonth): number {
+  return searchGross(netKurus, (grossKurus) => calculatePayslip(grossKurus, payrollMonth).netKurus);
+}
+
 /** Each month's gross is the smallest that pays that month's net. */
 export function calculateNetToGross({ monthlyNetKurus, ...options }: NetToGrossInput): Payslip[] {
   return calculatePayslips(options, monthlyNetKurus, findSmallestGross);
 }
 
 /**
- * Returns the stored gross of `salary`, or else the gross that pays its net in January of the
- * bundled year nearest to `year`, before earlier months raise the tax.
+ * Returns the stored gross of `salary`, or else a gross that, paid since January, gives its net in
+ * the month of `date`. A `date` outside the tariffs uses the nearest bundled year.
  */
-export function estimateGrossKurus(salary: SalaryEntry, year: number): number {
+export function estimateGrossKurus(salary: SalaryEntry, date: IsoDate): number {
   if (salary.grossKurus !== null) return salary.grossKurus;
-  const [januaryPayslip] = calculateNetToGross({
-    year: Math.min(Math.max(year, FIRST_TARIFF_YEAR), LATEST_TARIFF_YEAR),
-    monthlyNetKurus: [salary.netKurus],
+  const options: PayrollOptions = {
+    year: Math.min(Math.max(getYear(date), FIRST_TARIFF_YEAR), LATEST_TARIFF_YEAR),
     isPensioner: false,
     disabilityDegree: 0,
-  });
-  return januaryPayslip?.grossKurus ?? salary.netKurus;
+  };
+  return searchGross(
+    salary.netKurus,
+    (grossKurus) => calculatePayslipAtConstantGross(options, grossKurus, getMonth(date)).netKurus,
+  );
 }

@@ -74,3 +74,8 @@ test('the net minimum wage is no shortfall, although its smallest gross is a kur
   });
   expect(payrollYear.minimumWageShortfall).toBeNull();
 });
+
+test('the net minimum wage without its kuruş is no shortfall', () => {
+  const payrollYear = calculateYear({ year: 2027, basis: 'net', monthlyKurus: 36_521_00 });
+  expect(payrollYear.minimumWageShortfall).toBeNull();
+});

@@ -1,3 +1,4 @@
+import { KURUS_PER_LIRA } from '../../utils/money';
 import { multiplyByRatio } from '../kurusArithmetic';
 import { sumValues } from '../sums';
 import { calculateGrossToNet } from './grossToNet';
@@ -63,8 +64,10 @@ export function calculatePayrollYear(input: PayrollYearInput): PayrollYear {
 
   const lowestPercent = Math.min(...tariff.taxBrackets.map(({ percent }) => percent));
   const amountKey = `${input.basis}Kurus` as const;
+  // A minimum wage that is typed without its kuruş is no shortfall.
   const underpaidPayslip = payslips.find(
-    (payslip) => payslip[amountKey] < tariff.getMinimumWage(payslip.month)[amountKey],
+    (payslip) =>
+      tariff.getMinimumWage(payslip.month)[amountKey] - payslip[amountKey] >= KURUS_PER_LIRA,
   );
   return {
     tariff,

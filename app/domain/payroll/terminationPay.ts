@@ -1,7 +1,8 @@
 import { getMonth, getYear, type IsoDate } from '../../utils/isoDate';
 import { multiplyByPercent, multiplyByRatio } from '../kurusArithmetic';
 import { calculateIncomeTax, calculatePremiums, sumPremiums } from './deductions';
-import { calculateGrossToNet } from './grossToNet';
+import { calculatePayslipAtConstantGross } from './grossToNet';
+import type { PayrollOptions } from './payslip';
 import {
   type AppliedCap,
   calculateGrossSeverance,
@@ -89,14 +90,14 @@ function calculateSalaryTaxBase({
   grossKurus,
   tariffOverrides,
 }: TerminationInput) {
-  const payslips = calculateGrossToNet({
+  const options: PayrollOptions = {
     year: getYear(terminationDate),
-    monthlyGrossKurus: Array.from({ length: getMonth(terminationDate) }, () => grossKurus),
     isPensioner: false,
     disabilityDegree: 0,
     tariffOverrides,
-  });
-  return payslips[payslips.length - 1]?.cumulativeTaxBaseKurus ?? 0;
+  };
+  return calculatePayslipAtConstantGross(options, grossKurus, getMonth(terminationDate))
+    .cumulativeTaxBaseKurus;
 }
 
 function calculateUnusedLeavePay(

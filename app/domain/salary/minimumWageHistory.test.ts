@@ -49,6 +49,14 @@ describe('calculateMinimumWageHistory', () => {
     });
   });
 
+  it('returns no such salary for a minimum wage that is typed without its kuruş', () => {
+    const wages = [
+      createSalaryEntry('2026-01-01', 2_807_550),
+      createSalaryEntry('2027-01-01', 3_652_100),
+    ];
+    expect(calculateMinimumWageHistory(wages, TODAY).peakSalary).toBeNull();
+  });
+
   it('returns no such salary when the multiple is at its highest', () => {
     const raised = [...entries, createSalaryEntry('2027-01-01', 9_000_000)];
     expect(calculateMinimumWageHistory(raised, TODAY).peakSalary).toBeNull();

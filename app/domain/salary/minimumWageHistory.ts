@@ -26,6 +26,11 @@ export function calculateMinimumWageMultiple(netKurus: number, date: IsoDate): n
   return minimumWage && netKurus / minimumWage.netKurus;
 }
 
+/** Compares to the two decimals that a multiple is shown with. */
+export function areMultiplesEqual(first: number, second: number): boolean {
+  return Math.round(first * 100) === Math.round(second * 100);
+}
+
 function listMonthlyWages({ start, end, netKurus }: MinimumWage, today: IsoDate): MonthlyValue[] {
   const lastMonth = toIsoMonth(end < today ? end : today);
   const wages: MonthlyValue[] = [];
@@ -41,7 +46,8 @@ function findPeakSalary(
 ): MinimumWageHistory['peakSalary'] {
   const summary = summarizeSeries(multiples);
   const minimumWage = findMinimumWage(today);
-  if (!summary || !minimumWage || summary.highest.value === summary.last.value) return null;
+  if (!summary || !minimumWage || areMultiplesEqual(summary.highest.value, summary.last.value))
+    return null;
   const { month, value } = summary.highest;
   return { month, netKurus: Math.round(value * minimumWage.netKurus) };
 }

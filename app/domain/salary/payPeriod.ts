@@ -1,5 +1,5 @@
 import { addDays, type IsoDate, type IsoMonth, shiftMonth, toIsoMonth } from '../../utils/isoDate';
-import { calculatePercentChange } from '../kurusArithmetic';
+import { calculatePercentChange, increaseByPercent } from '../kurusArithmetic';
 import { getLatestPayday, type PaydayRule } from '../payday/payday';
 import {
   type Asset,
@@ -63,7 +63,7 @@ export function findPayPeriod(
 
 /** Returns the salary that keeps the value of the period's start, and the real change from it. */
 export function compareWithInflation({ start, end }: PayPeriod, inflationPercent: number) {
-  const breakEvenKurus = Math.round(start.netKurus * (1 + inflationPercent / 100));
+  const breakEvenKurus = increaseByPercent(start.netKurus, inflationPercent);
   return { breakEvenKurus, changePercent: calculatePercentChange(breakEvenKurus, end.netKurus) };
 }
 

@@ -132,7 +132,7 @@ export const backup: Translation<typeof source> = {
     rates: {
       title: 'Currency and gold rates',
       message:
-        'Rates are downloaded from the central bank (tcmb.gov.tr). Your name and amounts are never sent. The bank sees your IP address and which day’s rates are requested; for the payday summary, those are your paydays.',
+        'Rates are downloaded from the central bank (tcmb.gov.tr). Your name and amounts are never sent. The bank sees your IP address and which day’s rates are requested; the payday summary’s requests name the dates of your last two paydays.',
     },
     billing: {
       title: 'Premium',

@@ -70,6 +70,7 @@ export const insights: Translation<typeof source> = {
     typeInflation: 'If the rate has been announced, type it below.',
     inflationField: 'Monthly inflation',
     sources: 'Sources: %{attribution}, TÜİK.',
+    notificationsOff: 'Allow them to get your summary on the evening of each payday.',
     nextSummary: 'Next summary: %{date}.',
   },
   purchasingPower: {
@@ -123,10 +124,11 @@ export const insights: Translation<typeof source> = {
       down: 'Your inflation is %{points} points below the official rate.',
       flat: 'Your inflation is the same as the official rate.',
     },
-    basketFinding: 'Prices in an average household’s basket rose %{percent} in a year.',
+    basketFinding: 'With the shares of TÜİK’s %{year} basket, prices rose %{percent} in a year.',
     official: 'Official inflation: %{percent}',
+    basketTitle: 'Enter your spending for your own rate',
     basketNotice:
-      'The starting shares are those of TÜİK’s basket. Enter your spending below to get your own rate.',
+      'For now this is TÜİK’s basket. It differs a little from the official rate, because TÜİK renews its shares every year and this result uses the same shares for all 12 months.',
     missingMonths:
       'This version has no prices from %{month} on. The result covers the latest 12 months that it has.',
     contributors: 'Largest contributors',
@@ -147,8 +149,7 @@ export const insights: Translation<typeof source> = {
     saved: 'Saved. Your inflation is %{percent}.',
     reset: 'Use the official basket',
     resetDone: 'Back to the official basket',
-    source:
-      'Source: TÜİK’s main spending groups and its %{year} basket. The official rate is a chained index, so even the same basket gives a slightly different result.',
+    source: 'Source: TÜİK’s main spending groups and its %{year} basket.',
     categories: {
       food: 'Food',
       alcoholAndTobacco: 'Alcohol and tobacco',

@@ -5,6 +5,7 @@ export const salary: Translation<typeof source> = {
   title: 'My salary',
   netSalary: 'Net monthly salary',
   minimumWageMultiple: '%{multiple} times the minimum wage',
+  atMinimumWage: 'At the minimum wage',
   missingMinimumWage:
     'This version does not have the %{year} minimum wage. The latest net minimum wage is %{amount} (%{month}).',
   calculators: 'Calculators',
@@ -33,7 +34,7 @@ export const salary: Translation<typeof source> = {
   premium: {
     title: 'Salary insights',
     badge: 'Premium',
-    illustration: 'Example drawing',
+    illustration: 'Example chart',
     upgrade: 'Upgrade to Premium',
   },
   history: {
@@ -41,6 +42,7 @@ export const salary: Translation<typeof source> = {
     emptyTitle: 'No salary yet',
     emptyMessage: 'Add your current and earlier salaries to see each raise in percent.',
     latestChange: 'Your latest salary change',
+    upcomingChange: 'Your upcoming salary change',
     singleEntry: 'Add your earlier salaries to see your raises.',
     gross: 'Gross %{amount}',
     current: 'Current',

@@ -129,7 +129,7 @@ export const backup = {
     rates: {
       title: 'Döviz ve altın kurları',
       message:
-        'Kurlar Merkez Bankası’ndan (tcmb.gov.tr) indirilir. Adın ve tutarların gönderilmez. Banka, IP adresini ve hangi günün kurunun istendiğini görür; maaş günü özetinde bunlar maaş günlerindir.',
+        'Kurlar Merkez Bankası’ndan (tcmb.gov.tr) indirilir. Adın ve tutarların gönderilmez. Banka, IP adresini ve hangi günün kurunun istendiğini görür; maaş günü özetini açtığında istekte son iki maaş gününün tarihi yer alır.',
     },
     billing: {
       title: 'Premium',

@@ -6,7 +6,7 @@ export const insights = {
     MinimumWageHistory: 'Asgari ücrete göre maaşın',
   },
   descriptions: {
-    PayPeriodSummary: 'Son maaştan bu yana dolar, euro, altın ve enflasyon karşısındaki değişim',
+    PayPeriodSummary: 'Önceki maaşa göre dolar, euro, altın ve enflasyon farkı',
     PurchasingPower: '2018’den bugüne maaşının gerçek değeri',
     PersonalInflation: 'Kendi harcamalarına göre yıllık enflasyon',
     MinimumWageHistory: 'Maaşın yıllar içinde asgari ücretin kaç katıydı?',
@@ -28,7 +28,7 @@ export const insights = {
     first: 'Başlangıç',
     highest: 'En yüksek',
     lowest: 'En düşük',
-    last: 'Son',
+    last: 'En son',
   },
   missingInflation: {
     title: '%{month} enflasyonu bu sürümde yok',
@@ -68,6 +68,7 @@ export const insights = {
     typeInflation: 'Oran açıklandıysa aşağıya yaz.',
     inflationField: 'Aylık enflasyon',
     sources: 'Kaynak: %{attribution}, TÜİK.',
+    notificationsOff: 'İzin verirsen her maaş günü akşamı özetini haber veririz.',
     nextSummary: 'Sıradaki özet: %{date}.',
   },
   purchasingPower: {
@@ -122,10 +123,11 @@ export const insights = {
       down: 'Senin enflasyonun resmî oranın %{points} puan altında.',
       flat: 'Senin enflasyonun resmî oranla aynı.',
     },
-    basketFinding: 'Ortalama bir hanenin sepetinde fiyatlar bir yılda %{percent} arttı.',
+    basketFinding: 'TÜİK’in %{year} sepetindeki paylarla fiyatlar bir yılda %{percent} arttı.',
     official: 'Resmî enflasyon: %{percent}',
+    basketTitle: 'Kendi oranın için harcamalarını yaz',
     basketNotice:
-      'Başlangıç payları TÜİK sepetinden geliyor. Kendi oranın için aşağıya harcamalarını yaz.',
+      'Şimdilik TÜİK sepetini görüyorsun. Sonuç resmî orandan biraz farklı, çünkü TÜİK payları her yıl yeniler; burada ise 12 ay için aynı paylar kullanılır.',
     missingMonths:
       '%{month} ve sonrasının fiyatları bu sürümde yok. Sonuç, bilinen son 12 ayı gösterir.',
     contributors: 'En çok etkileyenler',
@@ -145,8 +147,7 @@ export const insights = {
     saved: 'Kaydedildi. Senin enflasyonun: %{percent}',
     reset: 'Resmî sepete dön',
     resetDone: 'Resmî sepete dönüldü',
-    source:
-      'Kaynak: TÜİK ana harcama grupları ve %{year} sepeti. Resmî oran zincirleme hesaplandığı için aynı sepetle bile sonuç biraz farklı çıkar.',
+    source: 'Kaynak: TÜİK ana harcama grupları ve %{year} sepeti.',
     categories: {
       food: 'Gıda',
       alcoholAndTobacco: 'Alkol ve tütün',

@@ -2,6 +2,7 @@ export const salary = {
   title: 'Maaşım',
   netSalary: 'Aylık net maaş',
   minimumWageMultiple: 'Asgari ücretin %{multiple} katı',
+  atMinimumWage: 'Asgari ücret düzeyinde',
   missingMinimumWage:
     '%{year} asgari ücreti bu sürümde yok. Bilinen son net asgari ücret: %{amount} (%{month}).',
   calculators: 'Hesaplayıcılar',
@@ -30,7 +31,7 @@ export const salary = {
   premium: {
     title: 'Maaş analizleri',
     badge: 'Premium',
-    illustration: 'Örnek çizim',
+    illustration: 'Örnek grafik',
     upgrade: 'Premium’a geç',
   },
   history: {
@@ -38,6 +39,7 @@ export const salary = {
     emptyTitle: 'Henüz maaş eklemedin',
     emptyMessage: 'Şimdiki ve eski maaşlarını ekle; her zammın yüzdesini gör.',
     latestChange: 'Son maaş değişimin',
+    upcomingChange: 'Yaklaşan maaş değişimin',
     singleEntry: 'Zam oranlarını görmek için önceki maaşlarını da ekle.',
     gross: 'Brüt %{amount}',
     current: 'Güncel',

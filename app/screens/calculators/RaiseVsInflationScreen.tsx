@@ -2,6 +2,8 @@ import { useState } from 'react';
 import { Card } from '../../components/Card';
 import { Footnote } from '../../components/Footnote';
 import { AmountField } from '../../components/form/AmountField';
+import { PercentField } from '../../components/form/PercentField';
+import { MissingDataCard } from '../../components/MissingDataCard';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { useLocalizer } from '../../context/LocalizerContext';
@@ -14,8 +16,6 @@ import {
   type RaisePeriod,
 } from '../../domain/inflation/raiseVsInflation';
 import { type IsoMonth, shiftMonth } from '../../utils/isoDate';
-import { MissingDataCard } from './components/MissingDataCard';
-import { PercentField } from './components/PercentField';
 import { ResultCard } from './components/ResultCard';
 import { useCalculatorSchemas } from './hooks/useCalculatorSchemas';
 import { hasFieldError, useParsedField } from './hooks/useParsedField';

@@ -3,6 +3,8 @@ import { Card } from '../../components/Card';
 import { Footnote } from '../../components/Footnote';
 import { AmountField } from '../../components/form/AmountField';
 import { DateField } from '../../components/form/DateField';
+import { PercentField } from '../../components/form/PercentField';
+import { MissingDataCard } from '../../components/MissingDataCard';
 import { PillTabs } from '../../components/PillTabs';
 import { RowGroup } from '../../components/RowGroup';
 import { Screen } from '../../components/Screen';
@@ -19,8 +21,6 @@ import {
 } from '../../domain/inflation/rentIncrease';
 import type { UserData } from '../../domain/userData';
 import { shiftMonth, toIsoMonth } from '../../utils/isoDate';
-import { MissingDataCard } from './components/MissingDataCard';
-import { PercentField } from './components/PercentField';
 import { ResultCard } from './components/ResultCard';
 import { useCalculatorSchemas } from './hooks/useCalculatorSchemas';
 import { hasFieldError, useParsedField } from './hooks/useParsedField';
@@ -28,6 +28,8 @@ import { describeMissingRate, describeRentIncrease } from './rent/describeRent';
 import { RentBreakdownCard } from './rent/RentBreakdownCard';
 
 const LISTED_RATE_COUNT = 6;
+/** A fixed number of decimals keeps the listed rates aligned. */
+const RATE_DIGIT_COUNT = 2;
 
 function selectRentKurus({ paymentReminders }: UserData): number | null {
   const rents = paymentReminders.filter(
@@ -121,7 +123,7 @@ export function RentIncreaseScreen() {
           <ValueRow
             key={rate.renewalMonth}
             label={formatMonth(rate.renewalMonth)}
-            value={formatPercent(rate.percent)}
+            value={formatPercent(rate.percent, RATE_DIGIT_COUNT, RATE_DIGIT_COUNT)}
           />
         ))}
       </RowGroup>

@@ -21,7 +21,19 @@ test('opens with the salary, hire date and leave balance of the profile', async 
   await openSample();
   expect(screen.getByLabelText(GROSS_FIELD)).toHaveDisplayValue('93,292.46');
   expect(screen.getByLabelText('Hire date: 2 September 2019')).toBeVisible();
-  expect(screen.getByLabelText('Unused leave days')).toHaveDisplayValue('16');
+  expect(screen.getByLabelText('Unused leave days')).toHaveDisplayValue('19');
+});
+
+test('leave planned before a later leaving date is not unused', async () => {
+  await openSample();
+  await pickDate('Leaving date', '2027-03-01');
+  expect(screen.getByLabelText('Unused leave days')).toHaveDisplayValue('17');
+});
+
+test('another hire date drops the leave balance of the profile', async () => {
+  await openSample();
+  await pickDate('Hire date', '2026-08-01');
+  expect(screen.getByLabelText('Unused leave days')).toHaveDisplayValue('');
 });
 
 test('shows the cap without input', async () => {

@@ -1,12 +1,12 @@
 import { Footnote } from '../../components/Footnote';
 import { AmountField } from '../../components/form/AmountField';
+import { MissingDataCard } from '../../components/MissingDataCard';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { useLocalizer } from '../../context/LocalizerContext';
 import { findSeveranceCap, LATEST_SEVERANCE_CAP } from '../../domain/payroll/severance';
 import { calculateTerminationPay } from '../../domain/payroll/terminationPay';
-import { MissingDataCard } from './components/MissingDataCard';
 import { MissingTariffCard } from './components/MissingTariffCard';
 import { ResultCard } from './components/ResultCard';
 import { describeCap, describeTerminationPay } from './severance/describeTermination';

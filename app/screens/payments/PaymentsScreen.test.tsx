@@ -66,20 +66,26 @@ describe('the list', () => {
 describe('an action', () => {
   test('marking as paid drops this month’s notification', async () => {
     const services = await renderPayments([RENT]);
-    await pressRentAction('Mark as paid');
+    await pressRentAction('Mark January as paid');
     expect(getFirstPendingTime(services)).toBe('2027-02-18T06:00:00.000Z');
+  });
+
+  test('names next month once this month’s due day has passed', async () => {
+    const services = await renderPayments([{ ...RENT, dueDay: 5 }]);
+    await pressRentAction('Mark February as paid');
+    expect(getFirstPendingTime(services)).toBe('2027-03-03T06:00:00.000Z');
   });
 
   test('undoing a payment restores the notification', async () => {
     const services = await renderPayments([RENT]);
-    await pressRentAction('Mark as paid');
+    await pressRentAction('Mark January as paid');
     await press('Undo');
     expect(getFirstPendingTime(services)).toBe('2027-01-18T06:00:00.000Z');
   });
 
   test('marking as unpaid restores the notification', async () => {
     const services = await renderPayments([{ ...RENT, paidThroughMonth: '2027-01' }]);
-    await pressRentAction('Mark as unpaid');
+    await pressRentAction('Mark January as unpaid');
     expect(getFirstPendingTime(services)).toBe('2027-01-18T06:00:00.000Z');
   });
 

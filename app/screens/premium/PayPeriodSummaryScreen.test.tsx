@@ -1,5 +1,8 @@
 import { screen } from '@testing-library/react-native';
+import { createSampleProfile } from '../../../dev/sampleProfiles';
+import { createTestServices } from '../../../test/createTestServices';
 import { createRateSnapshot } from '../../../test/FakeRateSource';
+import { renderApp } from '../../../test/renderApp';
 import { CURRENT_SALARY, renderInsight } from '../../../test/renderInsight';
 import { press, typeText } from '../../../test/userActions';
 
@@ -67,4 +70,16 @@ it('says when the earlier salary is assumed', async () => {
 it('asks for a payday when there is none', async () => {
   await renderSummary({ profile: {} });
   expect(screen.getByText('Choose your payday')).toBeOnTheScreen();
+});
+
+it('schedules the payday notification once the user allows notifications', async () => {
+  const services = createTestServices();
+  const { billing, notifier } = services;
+  billing.grantLifetime();
+  notifier.status = 'undetermined';
+  await renderApp({ services, userData: createSampleProfile(), route: 'PayPeriodSummary' });
+  await press('Allow notifications');
+  expect([...notifier.pending.values()].map(({ date }) => date.toISOString())).toContain(
+    '2027-01-15T16:00:00.000Z',
+  );
 });

@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Footnote } from '../../components/Footnote';
+import { NotificationNotice } from '../../components/NotificationNotice';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { useLocalizer } from '../../context/LocalizerContext';
@@ -36,7 +37,9 @@ function LatestPayPeriod({ paydayRule }: { paydayRule: PaydayRule }) {
   ];
   return (
     <>
-      <PayPeriodReport key={period.inflationMonth} period={period} />
+      <PayPeriodReport key={period.inflationMonth} period={period}>
+        <NotificationNotice message={t('insights.payPeriod.notificationsOff')} />
+      </PayPeriodReport>
       <Footnote>{notes.join(' ')}</Footnote>
     </>
   );

@@ -17,6 +17,11 @@ it('starts from the official basket', async () => {
   expect(screen.getByLabelText('Food')).toHaveDisplayValue('24.44');
 });
 
+it('says why the official basket differs from the official rate', async () => {
+  await renderInflation([]);
+  expect(screen.getByText(/because TÜİK renews its shares every year/)).toBeOnTheScreen();
+});
+
 it('leads with the difference from the official rate', async () => {
   await renderInflation();
   expect(

@@ -99,7 +99,12 @@ export function PersonalInflationScreen() {
         </Footnote>
       )}
       {inflation.isOfficialBasket && (
-        <Notice tone="info" icon="basket" message={t('insights.personalInflation.basketNotice')} />
+        <Notice
+          tone="info"
+          icon="basket"
+          title={t('insights.personalInflation.basketTitle')}
+          message={t('insights.personalInflation.basketNotice')}
+        />
       )}
       <ContributorsCard contributions={inflation.contributions} />
       <SpendWeightFields form={form} />

@@ -31,7 +31,7 @@ export function PurchasingPowerScreen() {
   const [measure, setMeasure] = useState<Measure>('lira');
   const typedInflation = useTypedInflation();
 
-  const unbundledInflationPercent = typedInflation.percent ?? 0;
+  const unbundledInflationPercent = typedInflation.value ?? 0;
   const power = useMemo(
     () =>
       calculatePurchasingPower({ entries, measure, today, snapshot, unbundledInflationPercent }),

@@ -25,6 +25,11 @@ describe('the salary', () => {
     expect(screen.getByText('1.99 times the minimum wage')).toBeOnTheScreen();
   });
 
+  it('says when it is the minimum wage', async () => {
+    await renderSalary({ salaryEntries: [createSalaryEntry('2027-01-01', 3_652_100)] });
+    expect(screen.getByText('At the minimum wage')).toBeOnTheScreen();
+  });
+
   it('names a minimum wage that is not bundled', async () => {
     await renderSalary({ today: '2028-01-10' });
     expect(screen.getByText(/not have the 2028 minimum wage.*₺36,521.10/)).toBeOnTheScreen();

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { Button } from '../../../components/Button';
 import { AmountField } from '../../../components/form/AmountField';
+import { MissingDataCard } from '../../../components/MissingDataCard';
 import { useLocalizer } from '../../../context/LocalizerContext';
 import { LATEST_MINIMUM_WAGE } from '../../../domain/payroll/minimumWage';
 import { LATEST_TARIFF_YEAR } from '../../../domain/payroll/tariff';
 import type { TariffForm } from '../hooks/useTariffOverrides';
-import { MissingDataCard } from './MissingDataCard';
 
 export function MissingTariffCard({ form }: { form: TariffForm }) {
   const { t, formatMoney } = useLocalizer();

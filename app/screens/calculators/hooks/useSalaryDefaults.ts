@@ -1,21 +1,18 @@
 import { useMemo } from 'react';
 import { useLocalizer } from '../../../context/LocalizerContext';
-import { useUserData } from '../../../context/StoreContext';
 import { useToday } from '../../../context/TodayContext';
 import { LIMITS } from '../../../domain/limits';
 import { estimateGrossKurus } from '../../../domain/payroll/netToGross';
-import { findSalaryInEffect } from '../../../domain/salary/salaryEntry';
-import { getYear } from '../../../utils/isoDate';
+import { useCurrentSalary } from '../../../hooks/useCurrentSalary';
 
 /** The current salary as field text, which is empty without a salary or above the amount limit. */
 export function useSalaryDefaults() {
   const { t, formatAmountInput } = useLocalizer();
   const today = useToday();
-  const salaryEntries = useUserData((userData) => userData.salaryEntries);
+  const salary = useCurrentSalary();
 
   return useMemo(() => {
-    const salary = findSalaryInEffect(salaryEntries, today);
-    const grossKurus = salary && estimateGrossKurus(salary, getYear(today));
+    const grossKurus = salary && estimateGrossKurus(salary, today);
     const gross = (grossKurus ?? 0) > LIMITS.amountKurus ? '' : formatAmountInput(grossKurus);
     return {
       texts: { gross, net: formatAmountInput(salary && salary.netKurus) },
@@ -25,5 +22,5 @@ export function useSalaryDefaults() {
           ? t('calculators.grossNet.derivedGross')
           : undefined,
     };
-  }, [salaryEntries, today, t, formatAmountInput]);
+  }, [salary, today, t, formatAmountInput]);
 }

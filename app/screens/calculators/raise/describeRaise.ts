@@ -3,6 +3,7 @@ import {
   type PeriodInflation,
 } from '../../../domain/inflation/raiseVsInflation';
 import { increaseByPercent } from '../../../domain/kurusArithmetic';
+import { getTrend } from '../../../domain/salary/trend';
 import type { Localizer } from '../../../i18n/localizer';
 import type { ResultText } from '../components/ResultCard';
 
@@ -15,11 +16,6 @@ interface RaiseState {
 
 type RaiseText = Omit<ResultText, 'period'>;
 
-function getVerdict(realChangePercent: number) {
-  if (realChangePercent === 0) return 'equal';
-  return realChangePercent > 0 ? 'above' : 'below';
-}
-
 function describeInput(
   { t, formatMoney, formatPercent, formatSignedPercent }: Localizer,
   { oldKurus, raisePercent }: RaiseState,
@@ -30,7 +26,7 @@ function describeInput(
     return {
       label: t('calculators.raise.realChange'),
       value: formatSignedPercent(realChangePercent),
-      message: t(`calculators.raise.verdicts.${getVerdict(realChangePercent)}`),
+      message: t(`calculators.raise.verdicts.${getTrend(realChangePercent)}`),
     };
   }
   if (oldKurus !== null) {

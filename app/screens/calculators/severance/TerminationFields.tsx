@@ -55,7 +55,7 @@ export function TerminationFields({ form }: { form: TerminationForm }) {
       <TextField
         {...form.leaveDaysProps}
         label={t('calculators.severance.leaveDays')}
-        hint={t('calculators.severance.leaveDaysHint')}
+
         inputMode="decimal"
         isOptional
       />

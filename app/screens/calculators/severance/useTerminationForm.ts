@@ -4,13 +4,13 @@ import { useUserData } from '../../../context/StoreContext';
 import { useToday } from '../../../context/TodayContext';
 import { FIRST_TARIFF_YEAR } from '../../../domain/payroll/tariff';
 import type { TerminationInput } from '../../../domain/payroll/terminationPay';
-import { useRemainingLeaveDays } from '../../../hooks/useLeaveBalance';
 import type { Translate } from '../../../i18n/localizer';
 import { getMonth, getYear, type IsoDate } from '../../../utils/isoDate';
 import { useCalculatorSchemas } from '../hooks/useCalculatorSchemas';
 import { hasFieldError, useParsedField } from '../hooks/useParsedField';
 import { useSalaryDefaults } from '../hooks/useSalaryDefaults';
 import { useTariffOverrides } from '../hooks/useTariffOverrides';
+import { useUnusedLeaveDays } from './useUnusedLeaveDays';
 
 interface TerminationSelection extends Pick<
   TerminationInput,
@@ -34,9 +34,9 @@ export function useTerminationForm() {
   const { t, formatNumber } = useLocalizer();
   const schemas = useCalculatorSchemas();
   const salaryDefaults = useSalaryDefaults();
-  const remainingLeaveDays = useRemainingLeaveDays() ?? 0;
+  const profileHireDate = useUserData((userData) => userData.profile.hireDate);
   const [selection, setSelection] = useState<TerminationSelection>({
-    hireDate: useUserData((userData) => userData.profile.hireDate),
+    hireDate: profileHireDate,
     terminationDate: useToday(),
     reason: 'dismissal',
     isNoticeGiven: false,
@@ -46,9 +46,12 @@ export function useTerminationForm() {
 
   const gross = useParsedField(schemas.amount, { defaultText: salaryDefaults.texts.gross });
   const benefits = useParsedField(schemas.optionalAmount);
-  const leaveDays = useParsedField(schemas.leaveDays, {
-    defaultText: remainingLeaveDays > 0 ? formatNumber(remainingLeaveDays) : '',
-  });
+  const unusedLeaveDays = useUnusedLeaveDays(terminationDate);
+  // The leave records belong to the profile's employment, not to one with another hire date.
+  const defaultLeaveText =
+    hireDate === profileHireDate && unusedLeaveDays ? formatNumber(unusedLeaveDays) : '';
+  const leaveDays = useParsedField(schemas.leaveDays, { defaultText: defaultLeaveText });
+  const isLeavePrefilled = defaultLeaveText !== '' && leaveDays.props.value === defaultLeaveText;
   // The cap changes every half year.
   const cap = useParsedField(schemas.severanceCap, {
     scope: `${year}/${Math.ceil(getMonth(terminationDate) / 6)}`,
@@ -79,7 +82,10 @@ export function useTerminationForm() {
     dateError,
     grossProps: { ...gross.props, hint: salaryDefaults.getGrossHint(gross.props.value) },
     benefitsProps: benefits.props,
-    leaveDaysProps: leaveDays.props,
+    leaveDaysProps: {
+      ...leaveDays.props,
+      hint: t(`calculators.severance.${isLeavePrefilled ? 'prefilledLeaveHint' : 'leaveDaysHint'}`),
+    },
     capProps: cap.props,
     tariffForm,
   };

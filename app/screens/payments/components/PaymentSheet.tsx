@@ -9,7 +9,7 @@ import { useServices } from '../../../context/ServicesContext';
 import { useToday } from '../../../context/TodayContext';
 import type { CurrentPayment } from '../../../domain/payments/currentPayments';
 import { getNextNotification } from '../../../domain/payments/notificationPlan';
-import { getYear } from '../../../utils/isoDate';
+import { getMonth, getYear } from '../../../utils/isoDate';
 import { useReminderActions } from '../useReminderActions';
 
 function PaymentDetails({ payment: { reminder, status, dueDate } }: { payment: CurrentPayment }) {
@@ -49,7 +49,7 @@ interface PaymentSheetProps extends Pick<SheetProps, 'isOpen' | 'onClose'> {
 
 /** The details and actions of one reminder. Every action closes the sheet. */
 export function PaymentSheet({ payment, isOpen, onClose }: PaymentSheetProps) {
-  const { t } = useLocalizer();
+  const { t, getMonthName } = useLocalizer();
   const navigation = useNavigation();
   const { setPaid, setActive, deleteReminder } = useReminderActions();
   const { reminder, status } = payment;
@@ -91,7 +91,9 @@ export function PaymentSheet({ payment, isOpen, onClose }: PaymentSheetProps) {
         <Button
           variant={isUnpaid ? 'primary' : 'secondary'}
           icon={isUnpaid ? 'checkmark' : 'arrow-undo-outline'}
-          label={t(`payments.details.${isUnpaid ? 'markPaid' : 'markUnpaid'}`)}
+          label={t(`payments.details.${isUnpaid ? 'markPaid' : 'markUnpaid'}`, {
+            month: getMonthName(getMonth(payment.dueDate)),
+          })}
           onPress={closeBefore(() => setPaid(payment, isUnpaid))}
         />
       )}

@@ -1,6 +1,5 @@
-import { Card } from '../../../components/Card';
-import { TextField } from '../../../components/form/TextField';
-import { Notice } from '../../../components/Notice';
+import { PercentField } from '../../../components/form/PercentField';
+import { MissingDataCard } from '../../../components/MissingDataCard';
 import { useLocalizer } from '../../../context/LocalizerContext';
 import { findInflationPercent } from '../../../domain/inflation/inflationRate';
 import { LATEST_PRICE_INDEX_MONTH } from '../../../domain/inflation/priceIndex';
@@ -24,14 +23,12 @@ export function MissingInflationCard({
   const { t, formatMonth, formatPercent } = useLocalizer();
   const latestPercent = findInflationPercent(LATEST_PRICE_INDEX_MONTH, 1);
   return (
-    <Card padding="compact" className="gap-3">
-      <Notice
-        tone="warning"
-        icon="hourglass"
-        title={t('insights.missingInflation.title', { month: formatMonth(missingMonth) })}
-        message={message}
-      />
-      <TextField
+    <MissingDataCard
+      title={t('insights.missingInflation.title', { month: formatMonth(missingMonth) })}
+      message={message}
+    >
+      <PercentField
+        {...typedInflation.props}
         label={fieldLabel}
         hint={
           latestPercent === null
@@ -41,12 +38,7 @@ export function MissingInflationCard({
                 month: formatMonth(LATEST_PRICE_INDEX_MONTH),
               })
         }
-        suffix="%"
-        inputMode="decimal"
-        value={typedInflation.text}
-        error={typedInflation.error}
-        onChange={typedInflation.setText}
       />
-    </Card>
+    </MissingDataCard>
   );
 }

@@ -1,3 +1,4 @@
+import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
 import { ValueRow } from '../../../components/ValueRow';
 import { useLocalizer } from '../../../context/LocalizerContext';
@@ -48,7 +49,8 @@ function InflationComparison({
   );
 }
 
-export function PayPeriodReport({ period }: { period: PayPeriod }) {
+/** `children` stand under the finding. */
+export function PayPeriodReport({ period, children }: PropsWithChildren<{ period: PayPeriod }>) {
   const {
     t,
     formatDate,
@@ -63,7 +65,7 @@ export function PayPeriodReport({ period }: { period: PayPeriod }) {
   const typedInflation = useTypedInflation();
 
   const bundledPercent = findInflationPercent(inflationMonth, 1);
-  const inflationPercent = bundledPercent ?? typedInflation.percent;
+  const inflationPercent = bundledPercent ?? typedInflation.value;
   const { measure, changePercent } = selectMainChange(period, inflationPercent, rates.snapshots);
   const describePay = ({ netKurus, date }: Pay) => ({
     value: formatMoney(netKurus),
@@ -79,6 +81,7 @@ export function PayPeriodReport({ period }: { period: PayPeriod }) {
           percent: formatPercent(Math.abs(changePercent)),
         })}
       />
+      {children}
       {period.isSalaryAssumed && (
         <ShortHistoryNotice
           message={t('insights.payPeriod.assumedSalary', { date: formatDate(start.date) })}

@@ -1,6 +1,6 @@
 import { Pill } from '../../../components/Pill';
 import { useLocalizer } from '../../../context/LocalizerContext';
-import { PRICE_GROUP_MONTH } from '../../../data/priceGroups';
+import { BASKET_YEAR, PRICE_GROUP_MONTH } from '../../../data/priceGroups';
 import type { PersonalInflation } from '../../../domain/inflation/personalInflation';
 import { getTrend } from '../../../domain/salary/trend';
 import { FindingCard } from './FindingCard';
@@ -15,7 +15,10 @@ export function PersonalInflationFinding({ inflation }: { inflation: PersonalInf
       figure={formatPercent(percent)}
       sentence={
         isOfficialBasket
-          ? t('insights.personalInflation.basketFinding', { percent: formatPercent(percent) })
+          ? t('insights.personalInflation.basketFinding', {
+              year: BASKET_YEAR,
+              percent: formatPercent(percent),
+            })
           : t(`insights.personalInflation.findings.${getTrend(differencePoints)}`, {
               points: formatNumber(Math.abs(differencePoints)),
             })

@@ -3,7 +3,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { Card } from '../../../components/Card';
 import { ChipGroup } from '../../../components/ChipGroup';
 import { AmountField } from '../../../components/form/AmountField';
-import { TextField } from '../../../components/form/TextField';
+import { PercentField } from '../../../components/form/PercentField';
 import { Text } from '../../../components/Text';
 import { useLocalizer } from '../../../context/LocalizerContext';
 import { getGroupChangePercent } from '../../../domain/inflation/personalInflation';
@@ -33,11 +33,7 @@ const CategoryField = memo(function CategoryField({
   };
   return (
     <View className="shrink grow" style={{ flexBasis: MINIMUM_FIELD_WIDTH * fontScale }}>
-      {unit === 'amount' ? (
-        <AmountField {...fieldProps} />
-      ) : (
-        <TextField {...fieldProps} suffix="%" inputMode="decimal" />
-      )}
+      {unit === 'amount' ? <AmountField {...fieldProps} /> : <PercentField {...fieldProps} />}
     </View>
   );
 });

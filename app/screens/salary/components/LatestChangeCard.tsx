@@ -3,17 +3,21 @@ import { HeroCard } from '../../../components/HeroCard';
 import { Notice } from '../../../components/Notice';
 import { Text } from '../../../components/Text';
 import { useLocalizer } from '../../../context/LocalizerContext';
+import { useToday } from '../../../context/TodayContext';
 import type { SalaryChange } from '../../../domain/salary/salaryHistory';
 
 export function LatestChangeCard({ change }: { change: SalaryChange }) {
   const { t, formatDate, formatMoney, formatSignedPercent } = useLocalizer();
   const { entry, previousEntry, changePercent } = change;
+  const isUpcoming = entry.effectiveDate > useToday();
   if (!previousEntry || changePercent === null) {
     return <Notice tone="info" message={t('salary.history.singleEntry')} />;
   }
   return (
     <HeroCard>
-      <Text color="on-brand-muted">{t('salary.history.latestChange')}</Text>
+      <Text color="on-brand-muted">
+        {t(isUpcoming ? 'salary.history.upcomingChange' : 'salary.history.latestChange')}
+      </Text>
       <Figure value={formatSignedPercent(changePercent)} color="on-brand" />
       <Text weight="semibold" color="on-brand">
         {`${formatMoney(previousEntry.netKurus)} → ${formatMoney(entry.netKurus)}`}

@@ -4,21 +4,14 @@ import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
 import { IconCircle } from '../../../components/IconCircle';
-import { Pill } from '../../../components/Pill';
 import { Text } from '../../../components/Text';
 import { useLocalizer } from '../../../context/LocalizerContext';
 import { useIsPremium } from '../../../hooks/useIsPremium';
+import { PREMIUM_FEATURES } from '../../premium/premiumFeatures';
 import { useOpenPremiumFeature } from '../../premium/useOpenPremiumFeature';
 import { TrendIllustration } from './TrendIllustration';
 
-const FEATURES = [
-  { route: 'PurchasingPower', icon: 'analytics-outline', accent: 'violet' },
-  { route: 'PayPeriodSummary', icon: 'calendar-outline', accent: 'green' },
-  { route: 'PersonalInflation', icon: 'cart-outline', accent: 'amber' },
-  { route: 'MinimumWageHistory', icon: 'stats-chart-outline', accent: 'blue' },
-] as const;
-
-function FeatureCard({ route, icon, accent }: (typeof FEATURES)[number]) {
+function FeatureCard({ route, icon, accent }: (typeof PREMIUM_FEATURES)[number]) {
   const { t } = useLocalizer();
   const isLocked = !useIsPremium();
   const openPremiumFeature = useOpenPremiumFeature();
@@ -35,18 +28,16 @@ function FeatureCard({ route, icon, accent }: (typeof FEATURES)[number]) {
       <View className="flex-row items-center gap-3">
         <IconCircle icon={icon} accent={accent} />
         <View className="flex-1 gap-0.5">
-          <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-0.5">
-            <Text weight="semibold" className="shrink">
-              {title}
-            </Text>
-            {isIllustrated && <Pill accent="violet" icon="lock-closed" label={badge} />}
-          </View>
+          <Text weight="semibold">{title}</Text>
           <Text variant="footnote" color="muted">
             {description}
           </Text>
         </View>
-        {!isLocked && <Icon name="chevron-forward" size={18} color="muted" />}
-        {isLocked && !isIllustrated && <IconCircle icon="lock-closed" accent="violet" size={28} />}
+        {isLocked ? (
+          <IconCircle icon="lock-closed" accent="violet" size={28} />
+        ) : (
+          <Icon name="chevron-forward" size={18} color="muted" />
+        )}
       </View>
       {isIllustrated && <TrendIllustration />}
     </Card>
@@ -59,7 +50,7 @@ export function PremiumCards() {
   const isLocked = !useIsPremium();
   return (
     <View className="gap-2">
-      {FEATURES.map((feature) => (
+      {PREMIUM_FEATURES.map((feature) => (
         <FeatureCard key={feature.route} {...feature} />
       ))}
       {isLocked && (

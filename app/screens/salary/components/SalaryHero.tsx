@@ -4,7 +4,10 @@ import { Pill } from '../../../components/Pill';
 import { Text } from '../../../components/Text';
 import { useLocalizer } from '../../../context/LocalizerContext';
 import { useToday } from '../../../context/TodayContext';
-import { calculateMinimumWageMultiple } from '../../../domain/salary/minimumWageHistory';
+import {
+  areMultiplesEqual,
+  calculateMinimumWageMultiple,
+} from '../../../domain/salary/minimumWageHistory';
 
 export function SalaryHero({ netKurus }: { netKurus: number }) {
   const { t, formatMoney, formatNumber } = useLocalizer();
@@ -16,7 +19,11 @@ export function SalaryHero({ netKurus }: { netKurus: number }) {
       {multiple !== null && (
         <Pill
           accent="onBrand"
-          label={t('salary.minimumWageMultiple', { multiple: formatNumber(multiple) })}
+          label={
+            areMultiplesEqual(multiple, 1)
+              ? t('salary.atMinimumWage')
+              : t('salary.minimumWageMultiple', { multiple: formatNumber(multiple) })
+          }
           className="mt-1.5 self-start"
         />
       )}

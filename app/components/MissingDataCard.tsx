@@ -1,8 +1,8 @@
 import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
-import { Card } from '../../../components/Card';
-import { IconCircle } from '../../../components/IconCircle';
-import { Text } from '../../../components/Text';
+import { Card } from './Card';
+import { IconCircle } from './IconCircle';
+import { Text } from './Text';
 
 interface MissingDataCardProps extends PropsWithChildren {
   title: string;

@@ -1,5 +1,5 @@
-import { TextField, type TextFieldProps } from '../../../components/form/TextField';
-import { useLocalizer } from '../../../context/LocalizerContext';
+import { useLocalizer } from '../../context/LocalizerContext';
+import { TextField, type TextFieldProps } from './TextField';
 
 /** Turkish writes the percent sign before the number. */
 export function PercentField(props: Omit<TextFieldProps, 'prefix' | 'suffix' | 'inputMode'>) {
