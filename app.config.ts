@@ -64,6 +64,7 @@ const config: ExpoConfig = {
   plugins: [
     './plugins/withoutPushEntitlement',
     './plugins/withoutDeviceTransfer',
+    ['./plugins/withAndroidAccentColor', { light: '#2563EB', dark: '#60A5FA' }],
     [
       'expo-splash-screen',
       { image: './assets/splash-icon.png', imageWidth: 160, backgroundColor: '#2563EB' },

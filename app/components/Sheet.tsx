@@ -43,6 +43,15 @@ function SheetBackground({ style }: BottomSheetBackgroundProps) {
   );
 }
 
+/** VoiceOver ignores the siblings of a modal view: here, the screen behind the sheet. */
+function SheetContainer({ children }: PropsWithChildren) {
+  return (
+    <View accessibilityViewIsModal pointerEvents="box-none" className="absolute inset-0">
+      {children}
+    </View>
+  );
+}
+
 function SheetHandle() {
   return <View className="my-2 h-1 w-10 self-center rounded-full bg-gray-soft" />;
 }
@@ -85,6 +94,7 @@ export function Sheet({ isOpen, title, onClose, children }: SheetProps) {
       animationConfigs={ANIMATION}
       // Dragging the content would take vertical gestures from a native picker inside it.
       enableContentPanningGesture={false}
+      containerComponent={SheetContainer}
       backdropComponent={SheetBackdrop}
       backgroundComponent={SheetBackground}
       handleComponent={SheetHandle}

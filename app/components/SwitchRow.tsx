@@ -24,7 +24,8 @@ export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps) {
       {...rowProps}
       trailing={
         <Switch
-          aria-label={rowProps.title}
+          accessibilityLabel={rowProps.title}
+          className="self-center"
           value={pendingValue ?? value}
           onValueChange={handleChange}
           trackColor={{ false: colors['gray-soft'], true: colors.brand }}

@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 import { useLocalizer } from '../context/LocalizerContext';
@@ -35,7 +36,11 @@ function ToastMessage({
         {message}
       </Text>
       {action && (
-        <Touchable onPress={handleAction} className="min-h-11 min-w-11 items-center justify-center">
+        <Touchable // The toast's swipe handler would take over a tap that moves slightly.
+          cancelable={false}
+          onPress={handleAction}
+          className="min-h-11 min-w-11 items-center justify-center"
+        >
           <Text weight="semibold" color="inverse-primary">
             {action.label}
           </Text>
@@ -66,6 +71,14 @@ export function ToastHost() {
   }, [saveFailure]);
 
   return (
-    <Toast config={TOAST_CONFIG} position="bottom" bottomOffset={insets.bottom + BOTTOM_OFFSET} />
+    // The library itself avoids the keyboard on iOS only.
+    <KeyboardStickyView pointerEvents="box-none" style={StyleSheet.absoluteFill}>
+      <Toast
+        config={TOAST_CONFIG}
+        position="bottom"
+        avoidKeyboard={false}
+        bottomOffset={insets.bottom + BOTTOM_OFFSET}
+      />
+    </KeyboardStickyView>
   );
 }

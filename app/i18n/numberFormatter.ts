@@ -35,7 +35,9 @@ export function createNumberFormatter(language: Language): NumberFormatter {
       formats.get(key) ??
       new Intl.NumberFormat(language, { minimumFractionDigits, maximumFractionDigits });
     formats.set(key, format);
-    return format.format(Math.abs(value));
+    // iOS rounds a tie to even, so the value is rounded half up first.
+    const scale = 10 ** maximumFractionDigits;
+    return format.format(Math.round(Math.abs(value) * scale) / scale);
   }
 
   /** A `magnitudeText` that rounds to zero gets no sign. */

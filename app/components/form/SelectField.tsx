@@ -10,7 +10,8 @@ import { Sheet } from '../Sheet';
 import { FIELD_CONTENT_CLASSES, FieldButton, FieldValue } from './FieldButton';
 import { FieldFrame, type FieldProps } from './FieldFrame';
 
-const OVERLAY_STYLE = [StyleSheet.absoluteFill, { opacity: 0 }];
+/** TalkBack skips a view whose opacity is exactly 0. */
+const OVERLAY_STYLE = [StyleSheet.absoluteFill, { opacity: 0.01 }];
 
 /**
  * The platform's picker. On iOS that is a wheel, shown in a sheet. Elsewhere it opens its own list,

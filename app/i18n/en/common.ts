@@ -28,7 +28,7 @@ export const common: Translation<typeof source> = {
   discard: {
     title: 'Your changes are not saved',
     message: 'If you leave now, you lose what you entered.',
-    confirm: 'Leave without saving',
+    confirm: 'Discard changes',
     cancel: 'Keep editing',
   },
   validation: {
