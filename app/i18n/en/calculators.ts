@@ -154,7 +154,7 @@ export const calculators: Translation<typeof source> = {
     prefilledLeaveHint: 'From your leave records, including days planned after the leaving date.',
     total: 'Net total owed to you',
     totalAtLeast: 'Net total owed to you, at least',
-    service: 'Service: %{years} %{months} %{days}',
+    service: 'Service: %{length}',
     yearCount: { one: '%{count} year', other: '%{count} years' },
     monthCount: { one: '%{count} month', other: '%{count} months' },
     includedPayments: 'After all deductions; the breakdown is below.',

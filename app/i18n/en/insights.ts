@@ -70,7 +70,7 @@ export const insights: Translation<typeof source> = {
     typeInflation: 'If the rate has been announced, type it below.',
     inflationField: 'Monthly inflation',
     sources: 'Sources: %{attribution}, TÜİK.',
-    notificationsOff: 'Allow them to get your summary on the evening of each payday.',
+    notificationsOff: 'Turn them on to get your summary on the evening of each payday.',
     nextSummary: 'Next summary: %{date}.',
   },
   purchasingPower: {
@@ -105,9 +105,9 @@ export const insights: Translation<typeof source> = {
   },
   minimumWage: {
     multiple: '%{multiple}×',
-    unit: 'times',
     finding:
       'Your salary went from %{firstMultiple} times the minimum wage in %{firstMonth} to %{lastMultiple} times in %{lastMonth}.',
+    atMinimumWageFinding: 'In %{month}, your salary is at the minimum wage.',
     singleFinding: 'In %{month}, your salary is %{multiple} times the minimum wage.',
     tooLittleHistory:
       'Add your earlier salaries to see how this multiple has changed over the years.',

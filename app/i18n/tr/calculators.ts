@@ -152,7 +152,7 @@ export const calculators = {
       'İzin kayıtlarından hesaplandı; ayrılıştan sonraya planladığın günler de dahil.',
     total: 'Toplam net alacağın',
     totalAtLeast: 'Toplam net alacağın en az',
-    service: 'Kıdem: %{years} %{months} %{days}',
+    service: 'Kıdem: %{length}',
     yearCount: '%{count} yıl',
     monthCount: '%{count} ay',
     includedPayments: 'Tüm kesintiler düşüldü; dökümü aşağıda.',

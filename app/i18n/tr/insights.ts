@@ -68,7 +68,7 @@ export const insights = {
     typeInflation: 'Oran açıklandıysa aşağıya yaz.',
     inflationField: 'Aylık enflasyon',
     sources: 'Kaynak: %{attribution}, TÜİK.',
-    notificationsOff: 'İzin verirsen her maaş günü akşamı özetini haber veririz.',
+    notificationsOff: 'Bildirimleri açarsan özetin her maaş günü akşamı gelir.',
     nextSummary: 'Sıradaki özet: %{date}.',
   },
   purchasingPower: {
@@ -104,9 +104,9 @@ export const insights = {
   },
   minimumWage: {
     multiple: '%{multiple}×',
-    unit: 'kat',
     finding:
       'Maaşın %{firstMonth} döneminde asgari ücretin %{firstMultiple} katıydı; %{lastMonth} itibarıyla %{lastMultiple} katı.',
+    atMinimumWageFinding: '%{month} itibarıyla maaşın asgari ücret düzeyinde.',
     singleFinding: '%{month} itibarıyla maaşın asgari ücretin %{multiple} katı.',
     tooLittleHistory:
       'Bu oranın yıllar içinde nasıl değiştiğini görmek için önceki maaşlarını ekle.',

@@ -46,6 +46,12 @@ test('totals severance, notice and unused leave pay', async () => {
   expect(screen.getByText('₺764,706.39')).toBeVisible();
 });
 
+test('the length of service leaves out a unit that is zero', async () => {
+  await enterExample();
+  await pickDate('Leaving date', '2026-03-20');
+  expect(screen.getByText('Service: 8 years 5 days')).toBeVisible();
+});
+
 test('names the period of the cap', async () => {
   await enterExample();
   expect(

@@ -24,3 +24,12 @@ it('names a minimum wage that is not bundled', async () => {
   await renderInsight('MinimumWageHistory', { today: '2028-01-10' });
   expect(screen.getByText(/not have the 2028 minimum wage/)).toBeOnTheScreen();
 });
+
+it('says when the salary is the minimum wage', async () => {
+  await renderInsight('MinimumWageHistory', {
+    salaryEntries: [{ ...CURRENT_SALARY, netKurus: 3_652_100 }],
+  });
+  expect(
+    screen.getByText('In January 2027, your salary is at the minimum wage.'),
+  ).toBeOnTheScreen();
+});

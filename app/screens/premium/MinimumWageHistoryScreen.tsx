@@ -11,7 +11,10 @@ import { useLocalizer } from '../../context/LocalizerContext';
 import { useUserData } from '../../context/StoreContext';
 import { useToday } from '../../context/TodayContext';
 import { type MonthlyValue, summarizeSeries } from '../../domain/monthlyValue';
-import { calculateMinimumWageHistory } from '../../domain/salary/minimumWageHistory';
+import {
+  areMultiplesEqual,
+  calculateMinimumWageHistory,
+} from '../../domain/salary/minimumWageHistory';
 import { useCurrentSalary } from '../../hooks/useCurrentSalary';
 import { FindingCard } from './components/FindingCard';
 import { MonthlyChart } from './components/MonthlyChart';
@@ -27,20 +30,20 @@ function MultipleFinding({ multiples }: { multiples: readonly MonthlyValue[] }) 
 
   const lastMonth = formatMonth(last.month);
   const lastMultiple = formatNumber(last.value);
-  const sentence =
-    first === last
-      ? t('insights.minimumWage.singleFinding', { month: lastMonth, multiple: lastMultiple })
-      : t('insights.minimumWage.finding', {
-          firstMonth: formatMonth(first.month),
-          firstMultiple: formatNumber(first.value),
-          lastMonth,
-          lastMultiple,
-        });
+  const isUnchanged = areMultiplesEqual(first.value, last.value);
+  const unchangedKey = areMultiplesEqual(last.value, 1) ? 'atMinimumWageFinding' : 'singleFinding';
+  const sentence = isUnchanged
+    ? t(`insights.minimumWage.${unchangedKey}`, { month: lastMonth, multiple: lastMultiple })
+    : t('insights.minimumWage.finding', {
+        firstMonth: formatMonth(first.month),
+        firstMultiple: formatNumber(first.value),
+        lastMonth,
+        lastMultiple,
+      });
   return (
     <FindingCard
       period={lastMonth}
-      figure={lastMultiple}
-      unit={t('insights.minimumWage.unit')}
+      figure={t('insights.minimumWage.multiple', { multiple: lastMultiple })}
       sentence={sentence}
     />
   );

@@ -1,6 +1,7 @@
 import type { SeveranceCap } from '../../../data/severanceCaps';
+import type { ServiceLength } from '../../../domain/payroll/severance';
 import type { TerminationPay } from '../../../domain/payroll/terminationPay';
-import type { Localizer } from '../../../i18n/localizer';
+import type { Localizer, Translate } from '../../../i18n/localizer';
 import type { ResultText } from '../components/ResultCard';
 
 /** The result while the input is incomplete. */
@@ -17,6 +18,16 @@ export function describeCap(
   };
 }
 
+/** Leaves out the units that are zero. */
+function formatService(t: Translate, { years, months, days }: ServiceLength): string {
+  const parts = [
+    years > 0 && t('calculators.severance.yearCount', { count: years }),
+    months > 0 && t('calculators.severance.monthCount', { count: months }),
+    (days > 0 || years + months === 0) && t('common.dayCount', { count: days }),
+  ];
+  return parts.filter(Boolean).join(' ');
+}
+
 export function describeTerminationPay(
   { t, formatMoney }: Localizer,
   { service, totalNetKurus, isLowerBound }: TerminationPay,
@@ -26,10 +37,6 @@ export function describeTerminationPay(
     label: t(`calculators.severance.${isLowerBound ? 'totalAtLeast' : 'total'}`),
     value: formatMoney(totalNetKurus),
     message: t(`calculators.severance.${isLowerBound ? 'lowerBound' : exactMessageKey}`),
-    period: t('calculators.severance.service', {
-      years: t('calculators.severance.yearCount', { count: service.years }),
-      months: t('calculators.severance.monthCount', { count: service.months }),
-      days: t('common.dayCount', { count: service.days }),
-    }),
+    period: t('calculators.severance.service', { length: formatService(t, service) }),
   };
 }

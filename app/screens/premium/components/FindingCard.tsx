@@ -7,18 +7,18 @@ interface FindingCardProps extends PropsWithChildren {
   /** The dates that the finding covers. */
   period: string;
   figure: string;
-  unit?: string;
+
   sentence: string;
 }
 
 /** Leads a Premium screen with its finding, as one figure and one sentence. */
-export function FindingCard({ period, figure, unit, sentence, children }: FindingCardProps) {
+export function FindingCard({ period, figure, sentence, children }: FindingCardProps) {
   return (
     <HeroCard>
       <Text variant="footnote" color="on-brand-muted">
         {period}
       </Text>
-      <Figure value={figure} unit={unit} color="on-brand" />
+      <Figure value={figure} color="on-brand" />
       <Text weight="semibold" color="on-brand" aria-live="polite" className="pt-1">
         {sentence}
       </Text>
