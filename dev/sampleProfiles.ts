@@ -1,5 +1,10 @@
 import { createWeeklySchedule } from '../app/domain/calendar/workSchedule';
 import { LEAVE_TYPES, type LeaveRecord } from '../app/domain/leave/leaveRecord';
+import {
+  createLeaveTracking,
+  type LeaveTracking,
+  setCorrection,
+} from '../app/domain/leave/leaveTracking';
 import { LIMITS } from '../app/domain/limits';
 import { PAYMENT_KINDS, type PaymentReminder } from '../app/domain/payments/paymentReminder';
 import type { SalaryEntry } from '../app/domain/salary/salaryEntry';
@@ -25,6 +30,11 @@ export function createLeaveRecord(
     createdAt: CREATED_AT,
     ...fields,
   };
+}
+
+/** Tracking with a correction that is made on the day on which the hire date is entered. */
+export function createCorrectedTracking(enteredOn: string, correctionDays: number): LeaveTracking {
+  return setCorrection(createLeaveTracking(enteredOn), correctionDays, enteredOn);
 }
 
 export function createSalaryEntry(effectiveDate: string, netKurus: number): SalaryEntry {
@@ -59,12 +69,13 @@ export function createSampleProfile(): UserData {
       fullName: 'Örnek Çalışan',
       jobTitle: 'Muhasebe Uzmanı',
       employer: 'Örnek Ticaret A.Ş.',
+      hasAnsweredLetterForm: false,
       hireDate: '2019-09-02',
       birthDate: '1993-04-17',
       schedule: createWeeklySchedule('off'),
       paydayRule: { type: 'day', day: 15 },
     },
-    leaveTracking: { enteredOn: '2026-09-05', correctionDays: 4 },
+    leaveTracking: createCorrectedTracking('2026-09-05', 4),
     leaveRecords: [
       createLeaveRecord({ start: '2026-11-16', end: '2026-11-20', days: 5 }),
       createLeaveRecord({ start: '2026-12-17', type: 'hourly', hours: 3, days: 0.4 }),

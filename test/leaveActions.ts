@@ -1,4 +1,5 @@
 import { screen, within } from '@testing-library/react-native';
+import { createLeaveTracking } from '../app/domain/leave/leaveTracking';
 import { findOpportunities } from '../app/domain/optimizer/opportunities';
 import { createLeaveRecord } from '../dev/sampleProfiles';
 import { createCalendar } from './createCalendar';
@@ -31,7 +32,7 @@ export function renderWithLeave({
     today,
     userData: createUserData({
       profile: { hireDate: '2019-09-02', ...profile },
-      leaveTracking: { enteredOn: '2027-01-10', correctionDays: 0 },
+      leaveTracking: createLeaveTracking('2027-01-10'),
       leaveRecords: records.map(createLeaveRecord),
       ...userData,
     }),

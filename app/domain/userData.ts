@@ -2,7 +2,8 @@ import type { IsoDate } from '../utils/isoDate';
 import { DEFAULT_EMPLOYER_POLICY, type EmployerPolicy } from './calendar/employerPolicy';
 import { createWeeklySchedule } from './calendar/workSchedule';
 import type { SpendWeight } from './inflation/spendWeight';
-import type { LeaveRecord, LeaveTracking } from './leave/leaveRecord';
+import type { LeaveRecord } from './leave/leaveRecord';
+import { createLeaveTracking, type LeaveTracking } from './leave/leaveTracking';
 import { DEFAULT_OPTIMIZER_SETTINGS, type OptimizerSettings } from './optimizer/optimizerSettings';
 import type { PaymentReminder } from './payments/paymentReminder';
 import type { Profile } from './profile/profile';
@@ -39,6 +40,7 @@ export const INITIAL_USER_DATA: UserData = {
     fullName: null,
     jobTitle: null,
     employer: null,
+    hasAnsweredLetterForm: false,
     hireDate: null,
     birthDate: null,
     schedule: createWeeklySchedule('off'),
@@ -49,7 +51,7 @@ export const INITIAL_USER_DATA: UserData = {
   companyDaysOff: [],
   blockedDates: [],
   optimizerSettings: DEFAULT_OPTIMIZER_SETTINGS,
-  leaveTracking: { enteredOn: null, correctionDays: 0 },
+  leaveTracking: createLeaveTracking(null),
   leaveRecords: [],
   salaryEntries: [],
   paymentReminders: [],

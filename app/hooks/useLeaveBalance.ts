@@ -23,7 +23,8 @@ export function useBalanceCalculator(): (records: readonly LeaveRecord[]) => Lea
   return useCallback(
     (records) => {
       if (hireDate === null) return null;
-      const employment = { hireDate, birthDate, contractualLeaveDays };
+      const { earlierContracts } = tracking;
+      const employment = { hireDate, birthDate, contractualLeaveDays, earlierContracts };
       return calculateLeaveBalance({ employment, tracking, records, calendar, today });
     },
     [hireDate, birthDate, contractualLeaveDays, tracking, calendar, today],

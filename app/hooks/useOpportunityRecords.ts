@@ -2,11 +2,11 @@ import { useMemo } from 'react';
 import { useLocalizer } from '../context/LocalizerContext';
 import { useServices } from '../context/ServicesContext';
 import { useUpdateUserData, useUserData } from '../context/StoreContext';
-import { findOverlappingAnnualLeave, type LeaveRecord } from '../domain/leave/leaveRecord';
+import { findConflictingLeave, type LeaveRecord } from '../domain/leave/leaveRecord';
 import { findOpportunityRecord, toLeaveFields } from '../domain/leave/opportunityRecords';
 import { LIMITS } from '../domain/limits';
 import type { Opportunity } from '../domain/optimizer/opportunity';
-import { formatOverdraftWarning } from '../i18n/leaveText';
+import { formatOverdraftWarning, formatOverlap } from '../i18n/leaveText';
 import { useExclusiveAction } from './useExclusiveAction';
 import { useBalanceCalculator } from './useLeaveBalance';
 import { useLeaveEvents } from './useLeaveEvents';
@@ -19,7 +19,7 @@ export function useOpportunityRecords(opportunities: readonly Opportunity[]): {
   addToMyLeave(): Promise<void>;
 } {
   const localizer = useLocalizer();
-  const { t, formatDateRange } = localizer;
+  const { t } = localizer;
   const { system, clock } = useServices();
   const showToast = useToast();
   const updateUserData = useUpdateUserData();
@@ -37,9 +37,9 @@ export function useOpportunityRecords(opportunities: readonly Opportunity[]): {
     if (records.length + newRecords.length > LIMITS.leaveRecordCount)
       return t('leave.recordLimit', { count: LIMITS.leaveRecordCount });
     const otherRecord = newRecords
-      .map((record) => findOverlappingAnnualLeave(records, record))
+      .map((record) => findConflictingLeave(records, record))
       .find(Boolean);
-    return otherRecord ? t('leave.overlap', { dates: formatDateRange(otherRecord) }) : null;
+    return otherRecord ? formatOverlap(localizer, otherRecord) : null;
   }
 
   /** An event that was saved before the addition stays in the calendar. */
@@ -56,8 +56,8 @@ export function useOpportunityRecords(opportunities: readonly Opportunity[]): {
       id: system.createUuid(),
       createdAt: clock.getNow().toISOString(),
     }));
-    const lastRecord = newRecords.at(-1);
-    if (!lastRecord) return;
+    const [firstRecord] = newRecords;
+    if (!firstRecord) return;
     const refusal = findRefusal(newRecords);
     if (refusal) return showToast({ tone: 'error', message: refusal });
 
@@ -65,13 +65,13 @@ export function useOpportunityRecords(opportunities: readonly Opportunity[]): {
       leaveRecords: [
         ...leaveRecords,
         // Another screen's addition may have been queued first.
-        ...newRecords.filter((record) => !findOverlappingAnnualLeave(leaveRecords, record)),
+        ...newRecords.filter((record) => !findConflictingLeave(leaveRecords, record)),
       ],
     }));
     if (!isSaved) return;
 
     const balance = calculateBalance([...records, ...newRecords]);
-    const warning = balance && formatOverdraftWarning(localizer, balance, lastRecord.start);
+    const warning = balance && formatOverdraftWarning(localizer, balance, firstRecord.start);
     const confirmation = t('leave.opportunities.added', { count: newRecords.length });
     showToast({
       message: warning ? `${confirmation} ${warning}` : confirmation,

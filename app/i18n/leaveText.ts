@@ -1,5 +1,5 @@
 import type { WorkCalendar } from '../domain/calendar/workCalendar';
-import type { LeaveBalance } from '../domain/leave/leaveBalance';
+import { isExcessCoveredByAccrual, type LeaveBalance } from '../domain/leave/leaveBalance';
 import type { LeaveRecord } from '../domain/leave/leaveRecord';
 import { type EventLeave, getEventRange, isRunOfDaysOff } from '../domain/leave/savedCalendarEvent';
 import { addDays, type IsoDate } from '../utils/isoDate';
@@ -15,17 +15,23 @@ export function formatLeaveLength(
     : t('leave.hourCount', { count: hours });
 }
 
-/** Returns `null` unless `balance` is negative. Names an accrual that arrives by `leaveStart`. */
+export function formatOverlap({ t, formatDateRange }: Localizer, otherRecord: LeaveRecord): string {
+  const key = otherRecord.type === 'unpaid' ? 'leave.unpaidOverlap' : 'leave.overlap';
+  return t(key, { dates: formatDateRange(otherRecord) });
+}
+
+/** Returns `null` unless `balance` is negative. Names the next accrual when that covers the excess. */
 export function formatOverdraftWarning(
   { t, formatDate }: Localizer,
-  { remainingDays, nextAccrual }: LeaveBalance,
+  balance: LeaveBalance,
   leaveStart: IsoDate,
 ): string | null {
-  if (remainingDays >= 0) return null;
-  const warning = t('leave.overdraft', { count: -remainingDays });
-  if (nextAccrual.date > leaveStart) return warning;
-  const accrualValues = { date: formatDate(nextAccrual.date), count: nextAccrual.days };
-  return `${warning} ${t('leave.accrualBeforeLeave', accrualValues)}`;
+  if (balance.remainingDays >= 0) return null;
+  const warning = t('leave.overdraft', { count: -balance.remainingDays });
+  if (!isExcessCoveredByAccrual(balance)) return warning;
+  const { date, days } = balance.nextAccrual;
+  const key = date <= leaveStart ? 'leave.accrualBeforeLeave' : 'leave.accrualCoversExcess';
+  return `${warning} ${t(key, { date: formatDate(date), count: days })}`;
 }
 
 /** Returns the calendar event of `leave`. It omits the user's note, because calendars are often shared. */

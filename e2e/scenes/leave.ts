@@ -1,8 +1,12 @@
-import { createLeaveRecord, createSampleProfile } from '../../dev/sampleProfiles';
+import {
+  createCorrectedTracking,
+  createLeaveRecord,
+  createSampleProfile,
+} from '../../dev/sampleProfiles';
 import type { Preview } from '../support/preview';
 import type { Scene } from '../support/scenes';
 
-const { profile } = createSampleProfile();
+const { profile, employerPolicy, leaveRecords } = createSampleProfile();
 const SAVED_RECORD_FORM = {
   profile: 'sample',
   screen: 'LeaveForm',
@@ -53,7 +57,7 @@ export const scenes: Scene[] = [
       screen: 'MyLeave',
       data: {
         leaveRecords: MIXED_RECORDS,
-        leaveTracking: { enteredOn: '2026-09-05', correctionDays: -2.5 },
+        leaveTracking: createCorrectedTracking('2026-09-05', -2.5),
       },
     },
   },
@@ -103,6 +107,17 @@ export const scenes: Scene[] = [
     },
   },
   {
+    name: 'leave-form-recount',
+    parameters: {
+      ...SAVED_RECORD_FORM,
+      data: {
+        companyDaysOff: ['2027-02-04'],
+        employerPolicy: { ...employerPolicy, countsSaturdayAsLeave: true },
+        leaveRecords: [...leaveRecords, createLeaveRecord({ start: '2027-02-08' })],
+      },
+    },
+  },
+  {
     name: 'leave-form-delete',
     parameters: SAVED_RECORD_FORM,
     prepare: ({ t, press }) => press(t('leave.form.deleteLeave')),
@@ -114,7 +129,7 @@ export const scenes: Scene[] = [
       screen: 'BalanceExplanation',
       data: {
         leaveRecords: MIXED_RECORDS,
-        leaveTracking: { enteredOn: '2025-01-15', correctionDays: 4 },
+        leaveTracking: createCorrectedTracking('2025-01-15', 4),
       },
     },
   },

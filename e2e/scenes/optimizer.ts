@@ -1,8 +1,10 @@
+import { toLeaveFields } from '../../app/domain/leave/opportunityRecords';
 import {
   DEFAULT_OPTIMIZER_SETTINGS,
   type OptimizerSettings,
 } from '../../app/domain/optimizer/optimizerSettings';
-import { findSampleOpportunity } from '../../dev/sampleOpportunities';
+import { findSampleOpportunity, listSamplePlanBreaks } from '../../dev/sampleOpportunities';
+import { createLeaveRecord, createSampleProfile } from '../../dev/sampleProfiles';
 import type { Preview, PreviewParameters } from '../support/preview';
 import type { Scene } from '../support/scenes';
 
@@ -88,6 +90,28 @@ export const scenes: Scene[] = [
       await openYearPlan(preview);
       await preview.press(preview.t('yearPlan.addAll'));
     },
+  },
+  {
+    name: 'year-plan-first-year',
+    parameters: {
+      profile: 'empty',
+      screen: 'Optimizer',
+      data: { profile: { ...createSampleProfile().profile, hireDate: '2026-09-01' } },
+    },
+    prepare: openYearPlan,
+  },
+  {
+    name: 'year-plan-booked',
+    parameters: {
+      profile: 'sample',
+      screen: 'Optimizer',
+      data: {
+        leaveRecords: listSamplePlanBreaks(24, 'holidayBridges').map((opportunity) =>
+          createLeaveRecord(toLeaveFields(opportunity)),
+        ),
+      },
+    },
+    prepare: openYearPlan,
   },
   { name: 'opportunity-detail', parameters: createDetailParameters('2027-03-06', '2027-03-14') },
   {

@@ -3,7 +3,12 @@ import { createLeaveRecord } from '../../../dev/sampleProfiles';
 import { createCalendar } from '../../../test/createCalendar';
 import { addDays } from '../../utils/isoDate';
 import { applyReportedBalance } from './balanceCorrection';
-import { calculateLeaveBalance, getFirstYearProgress, isHistoryOnly } from './leaveBalance';
+import {
+  calculateLeaveBalance,
+  getFirstYearProgress,
+  isExcessCoveredByAccrual,
+  isHistoryOnly,
+} from './leaveBalance';
 import { LEAVE_STATUSES, LEAVE_TYPES } from './leaveRecord';
 
 /** The default hire date credits 20 days on 2026-09-02. */
@@ -12,12 +17,13 @@ function calculateBalance({
   enteredOn = '2027-01-10',
   today = '2027-01-10',
   correctionDays = 0,
+  correctedOn = correctionDays === 0 ? null : '2027-01-10',
   records = [],
   calendar = createCalendar(),
 } = {}) {
   return calculateLeaveBalance({
     employment: { hireDate },
-    tracking: { enteredOn, correctionDays },
+    tracking: { enteredOn, correctionDays, correctedOn },
     records: records.map((fields, index) => createLeaveRecord({ id: `leave-${index}`, ...fields })),
     calendar,
     today,
@@ -220,6 +226,14 @@ describe('a correction', () => {
     });
   });
 
+  test('joins the days carried over at the next anniversary when negative', () => {
+    expect(calculateBalance({ correctionDays: -6, today: '2027-09-02' })).toMatchObject({
+      carriedOverDays: 14,
+      unrecordedDays: 0,
+      remainingDays: 34,
+    });
+  });
+
   test.each([
     [{ days: 12.33 }, { remainingDays: 12.33, correctionDays: -4.67 }],
     [
@@ -252,6 +266,7 @@ test('the lines add up for any records and dates', () => {
     hireDate: dateArbitrary,
     enteredOn: dateArbitrary,
     today: dateArbitrary,
+    correctedOn: dateArbitrary,
     correctionDays: fc.integer({ min: -3000, max: 3000 }).map((hundredths) => hundredths / 100),
     records: fc.array(recordArbitrary, { maxLength: 40, size: 'max' }),
   });
@@ -272,3 +287,20 @@ test('the lines add up for any records and dates', () => {
     { seed: 53 },
   );
 });
+
+test.each([
+  ['the excess comes after it', 14, 6, true],
+  ['part of the excess comes before it', 15, 5, false],
+  ['the excess is larger than it', 14, 21, false],
+])(
+  'an accrual of 20 days on a balance of 14, when %s (%i + %i days), covers the excess: %s',
+  (_title, daysBefore, daysAfter, expected) => {
+    const records = [
+      { start: '2027-02-01', days: daysBefore },
+      { start: '2027-06-01', days: daysAfter },
+    ];
+    expect(isExcessCoveredByAccrual(calculateBalance({ hireDate: '2021-03-01', records }))).toBe(
+      expected,
+    );
+  },
+);

@@ -2,17 +2,13 @@ import { countDaysBetween, type IsoDate } from '../../utils/isoDate';
 import type { WorkCalendar } from '../calendar/workCalendar';
 import { sumField, sumValues } from '../sums';
 import { type Accrual, countServiceYears, type Employment, getAccrual } from './leaveEntitlement';
-import {
-  getLeaveStatus,
-  isActiveAnnualLeave,
-  type LeaveRecord,
-  type LeaveTracking,
-} from './leaveRecord';
+import { getLeaveStatus, isActiveAnnualLeave, type LeaveRecord } from './leaveRecord';
+import type { LeaveTracking } from './leaveTracking';
 import { calculateSickRefund, indexSickDays } from './sickRefunds';
 
 export interface LeaveBalanceInput {
   employment: Employment;
-  tracking: LeaveTracking;
+  tracking: Omit<LeaveTracking, 'earlierContracts'>;
   records: readonly LeaveRecord[];
   calendar: WorkCalendar;
   today: IsoDate;
@@ -30,15 +26,16 @@ export interface LeaveBalance {
   /** Completed years of service; 0 before the first accrual. */
   serviceYears: number;
   entitlementDays: number;
-  /** The rest of earlier leave years, plus a positive correction. */
+  /** The rest of earlier leave years, plus the correction unless that is in `unrecordedDays`. */
   carriedOverDays: number;
-  /** A negative correction: days that HR has deducted and no record explains. */
+  /** A negative correction of the current leave year: HR has deducted days that no record explains. */
   unrecordedDays: number;
   usedDays: number;
   /** Includes leave that starts after `nextAccrual`. */
   plannedDays: number;
   remainingDays: number;
   correctionDays: number;
+  isCorrected: boolean;
   /** The leave that starts on or after the date of `nextAccrual`. */
   daysAfterNextAccrual: number;
   nextAccrual: Accrual;
@@ -75,7 +72,7 @@ function listLeaveYears(accruals: Accrual[], deductions: Deduction[]): LeaveYear
 
 export function calculateLeaveBalance({
   employment,
-  tracking: { enteredOn, correctionDays },
+  tracking: { enteredOn, correctionDays, correctedOn },
   records,
   calendar,
   today,
@@ -113,18 +110,22 @@ export function calculateLeaveBalance({
   const restDays = sumDays(earlierAccruals) - earlierDays;
   const leaveYears = listLeaveYears([...earlierAccruals, currentAccrual, nextAccrual], deductions);
   const daysAfterNextAccrual = leaveYears.pop()?.deductedDays ?? 0;
+  const isCorrectionCarriedOver =
+    serviceYears > 0 && correctedOn !== null && correctedOn < currentAccrual.date;
+  const unrecordedDays = isCorrectionCarriedOver ? 0 : Math.max(-correctionDays, 0);
 
   return {
     serviceYears,
     entitlementDays: currentAccrual.days,
-    carriedOverDays: roundDays(restDays + Math.max(correctionDays, 0)),
-    unrecordedDays: Math.max(-correctionDays, 0),
+    carriedOverDays: roundDays(restDays + correctionDays + unrecordedDays),
+    unrecordedDays,
     usedDays,
     plannedDays,
     remainingDays: roundDays(
       currentAccrual.days + restDays + correctionDays - usedDays - plannedDays,
     ),
     correctionDays,
+    isCorrected: correctedOn !== null,
     daysAfterNextAccrual,
     nextAccrual,
     trackingStart,
@@ -141,6 +142,29 @@ export function isHistoryOnly(balance: LeaveBalance, record: LeaveRecord): boole
 /** Whether the first accrual is still ahead and no correction has credited any days. */
 export function isAwaitingFirstCredit(balance: LeaveBalance): boolean {
   return balance.serviceYears === 0 && balance.correctionDays <= 0;
+}
+
+/** Whether the first credit is still ahead and no leave is booked in advance of it. */
+export function isFirstYearWithoutLeave(balance: LeaveBalance): boolean {
+  return isAwaitingFirstCredit(balance) && balance.remainingDays === 0;
+}
+
+/** Whether the user can have carried-over days that tracking does not know about. */
+export function canHaveUntrackedDays({
+  serviceYears,
+  isCorrected,
+  carriedOverDays,
+}: LeaveBalance): boolean {
+  return serviceYears > 0 && !isCorrected && carriedOverDays === 0;
+}
+
+/** Whether the days beyond the balance all come after the next accrual, and do not exceed it. */
+export function isExcessCoveredByAccrual({
+  remainingDays,
+  daysAfterNextAccrual,
+  nextAccrual,
+}: LeaveBalance): boolean {
+  return remainingDays < 0 && -remainingDays <= Math.min(daysAfterNextAccrual, nextAccrual.days);
 }
 
 export function getTotalSickRefund(balance: LeaveBalance): number {

@@ -56,6 +56,15 @@ describe('overlap', () => {
     },
   );
 
+  test.each([
+    ['unpaid', 'annual'],
+    ['annual', 'unpaid'],
+    ['unpaid', 'unpaid'],
+  ])('%s leave may not overlap %s leave', (type, savedType) => {
+    const records = [{ ...SAVED_RECORD, type: savedType }];
+    expect(evaluateDraft({ start: '2027-02-05', type }, { records }).problem.cause).toBe('overlap');
+  });
+
   test('cancelled leave frees its dates', () => {
     const records = [{ ...SAVED_RECORD, status: 'cancelled' }];
     expect(evaluateDraft({ start: '2027-02-05' }, { records })).toEqual({ days: 1 });

@@ -10,8 +10,7 @@ import { hasHolidayTable } from '../calendar/holidays';
 import type { WorkCalendar } from '../calendar/workCalendar';
 import { calculateLeaveDays, type DayDeduction, findLeaveRange, listDeductions } from './leaveDays';
 import {
-  findOverlappingAnnualLeave,
-  isActiveAnnualLeave,
+  findConflictingLeave,
   type LeaveRecord,
   type LeaveStatus,
   MAXIMUM_SPAN_DAYS,
@@ -26,11 +25,13 @@ type LeaveSpan = Pick<LeaveRecord, 'type' | 'start' | 'end'>;
 /** The fields of a record that decide its day count and whether it can be saved. */
 export interface LeaveDraft extends LeaveSpan, Pick<LeaveRecord, 'id' | 'status' | 'hours'> {
   isHalfDay: boolean;
+  /** Replaces the stored day count even when the type and the range are unchanged. */
+  shouldRecount: boolean;
 }
 
 export type DraftProblem =
   | { cause: 'outsideHolidayTable'; field: keyof DateRange }
-  | { cause: 'endBeforeStart' | 'tooLong' | 'noWorkingDay'; field: 'end' }
+  | { cause: 'endBeforeStart' | 'tooLong' | 'noWorkingDay' | 'workedHolidayOnly'; field: 'end' }
   | { cause: 'overlap'; field: 'end'; otherRecord: LeaveRecord };
 
 export type DraftResult = { days: number; problem?: never } | { problem: DraftProblem };
@@ -99,9 +100,16 @@ function findRangeProblem(range: DateRange): DraftProblem | null {
   return null;
 }
 
+function getZeroCostProblem(calendar: WorkCalendar, range: DateRange): DraftProblem {
+  const hasWorkedHoliday = listDeductions(calendar, range).some(
+    ({ day }) => day.kind === 'workedHoliday',
+  );
+  return { cause: hasWorkedHoliday ? 'workedHolidayOnly' : 'noWorkingDay', field: 'end' };
+}
+
 /**
  * Returns the days that `draft` stores, or why it cannot be saved. When `records` holds the draft's
- * record with the same type and range, its stored count is kept.
+ * record with the same type and range, its stored count is kept unless `draft.shouldRecount`.
  */
 export function evaluateLeaveDraft(
   calendar: WorkCalendar,
@@ -110,16 +118,18 @@ export function evaluateLeaveDraft(
 ): DraftResult {
   const savedRecord = records.find(({ id }) => id === draft.id);
   const keptDays =
-    savedRecord && hasSameLength(calendar, draft, savedRecord) ? savedRecord.days : null;
+    savedRecord && !draft.shouldRecount && hasSameLength(calendar, draft, savedRecord)
+      ? savedRecord.days
+      : null;
 
   const rangeProblem = keptDays === null ? findRangeProblem(draft) : null;
   if (rangeProblem) return { problem: rangeProblem };
 
   const days = keptDays ?? countDraftDays(calendar, draft);
   if (days === 0 && draft.type !== 'hourly')
-    return { problem: { cause: 'noWorkingDay', field: 'end' } };
+    return { problem: getZeroCostProblem(calendar, draft) };
 
-  const otherRecord = isActiveAnnualLeave(draft) && findOverlappingAnnualLeave(records, draft);
+  const otherRecord = findConflictingLeave(records, draft);
   return otherRecord ? { problem: { cause: 'overlap', field: 'end', otherRecord } } : { days };
 }
 

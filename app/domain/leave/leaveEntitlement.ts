@@ -7,11 +7,20 @@ import {
 import { addYears, countFullYears, type IsoDate } from '../../utils/isoDate';
 import type { ExcuseReason } from './leaveRecord';
 
+/** Contractual leave days that the user has since changed. */
+export interface EarlierContract {
+  /** The first anniversary to which `days` no longer applies. */
+  endDate: IsoDate;
+  days: number | null;
+}
+
 export interface Employment {
   hireDate: IsoDate;
   birthDate?: IsoDate | null;
   /** Applies when above the statutory number. */
   contractualLeaveDays?: number | null;
+  /** In date order. They replace `contractualLeaveDays` for the credits before their end. */
+  earlierContracts?: readonly EarlierContract[];
 }
 
 /** The leave credited at one anniversary of the hire date. */
@@ -34,22 +43,29 @@ function getAgeMinimumDays(birthDate: IsoDate, accrualDate: IsoDate): number {
   return age <= AGE_MINIMUM.youngAge || age >= AGE_MINIMUM.seniorAge ? AGE_MINIMUM.days : 0;
 }
 
+function getContractualDays(
+  { contractualLeaveDays = null, earlierContracts }: Employment,
+  accrualDate: IsoDate,
+): number | null {
+  const earlierContract = earlierContracts?.find(({ endDate }) => accrualDate < endDate);
+  return earlierContract ? earlierContract.days : contractualLeaveDays;
+}
+
 /** Returns the completed years of service on `date`; 0 before `hireDate` too. */
 export function countServiceYears(hireDate: IsoDate, date: IsoDate): number {
   return Math.max(0, countFullYears(hireDate, date));
 }
 
-export function getAccrual(
-  { hireDate, birthDate, contractualLeaveDays }: Employment,
-  serviceYears: number,
-): Accrual {
+export function getAccrual(employment: Employment, serviceYears: number): Accrual {
+  const { hireDate, birthDate } = employment;
   const date = addYears(hireDate, serviceYears);
   if (serviceYears === 0) return { serviceYears, date, days: 0, basis: 'seniority' };
 
   const seniorityDays = getSeniorityDays(serviceYears);
   const statutoryDays = Math.max(seniorityDays, birthDate ? getAgeMinimumDays(birthDate, date) : 0);
-  if (contractualLeaveDays && contractualLeaveDays > statutoryDays)
-    return { serviceYears, date, days: contractualLeaveDays, basis: 'contract' };
+  const contractualDays = getContractualDays(employment, date);
+  if (contractualDays !== null && contractualDays > statutoryDays)
+    return { serviceYears, date, days: contractualDays, basis: 'contract' };
   const basis = statutoryDays > seniorityDays ? 'age' : 'seniority';
   return { serviceYears, date, days: statutoryDays, basis };
 }

@@ -33,14 +33,6 @@ export interface LeaveRecord extends DateRange {
   createdAt: string;
 }
 
-/** The inputs of the annual leave balance that are not records. */
-export interface LeaveTracking {
-  /** The day on which the hire date was entered. Tracking starts at the anniversary before it. */
-  enteredOn: IsoDate | null;
-  /** The difference between the balance that HR shows and the calculated one. */
-  correctionDays: number;
-}
-
 /** Whether `record` occupies its dates, so that the optimizer plans around them. */
 export function isBookingDates(record: LeaveRecord): boolean {
   return record.status !== 'cancelled' && record.type !== 'hourly';
@@ -59,14 +51,20 @@ export function isActiveAnnualLeave({
   return type === 'annual' && status !== 'cancelled';
 }
 
-/** Returns the first annual leave, other than the record `id`, that shares a date with the range. */
-export function findOverlappingAnnualLeave(
+/** Sick, excuse and hourly leave can fall inside other leave; annual and unpaid leave cannot. */
+function isExclusiveLeave({ type, status }: Pick<LeaveRecord, 'type' | 'status'>): boolean {
+  return (type === 'annual' || type === 'unpaid') && status !== 'cancelled';
+}
+
+/** Returns the first record, other than `leave.id`, that shares a date with `leave` and may not. */
+export function findConflictingLeave(
   records: readonly LeaveRecord[],
-  leave: Pick<LeaveRecord, 'id' | 'start' | 'end'>,
+  leave: Pick<LeaveRecord, 'id' | 'type' | 'status' | 'start' | 'end'>,
 ): LeaveRecord | undefined {
+  if (!isExclusiveLeave(leave)) return undefined;
   return records.find(
     (record) =>
-      record.id !== leave.id && isActiveAnnualLeave(record) && areRangesOverlapping(record, leave),
+      record.id !== leave.id && isExclusiveLeave(record) && areRangesOverlapping(record, leave),
   );
 }
 

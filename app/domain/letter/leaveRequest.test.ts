@@ -4,16 +4,18 @@ import { createWeeklySchedule } from '../calendar/workSchedule';
 import { createAnnualLeaveRequest, createLeaveRequest } from './leaveRequest';
 
 const calendar = createWorkCalendar({ schedule: createWeeklySchedule('off') });
-const createRequest = (fields) => createLeaveRequest(calendar, createLeaveRecord(fields));
+const createRequest = (fields) => createLeaveRequest(calendar, [], createLeaveRecord(fields));
 
 test('a run of 6 to 14 March requests 1.5 days from 8 to 12 March, back on 15 March', () => {
   expect(
-    createAnnualLeaveRequest(calendar, { start: '2027-03-06', end: '2027-03-14' }),
+    createAnnualLeaveRequest(calendar, [], { start: '2027-03-06', end: '2027-03-14' }),
   ).toMatchObject({ start: '2027-03-08', end: '2027-03-12', days: 1.5, returnDate: '2027-03-15' });
 });
 
 test('a range without a working day gives no request', () => {
-  expect(createAnnualLeaveRequest(calendar, { start: '2027-03-06', end: '2027-03-07' })).toBeNull();
+  expect(
+    createAnnualLeaveRequest(calendar, [], { start: '2027-03-06', end: '2027-03-07' }),
+  ).toBeNull();
 });
 
 test('a record keeps its stored day count', () => {
@@ -41,4 +43,17 @@ test.each([
   ['2027-06-14', 6, true],
 ])('annual leave from 7 June to %s of %d days has uncounted days: %s', (end, days, expected) => {
   expect(createRequest({ start: '2027-06-07', end, days }).hasUncountedDays).toBe(expected);
+});
+
+test('a record keeps its dates when the calendar no longer gives its day count', () => {
+  const changedCalendar = createWorkCalendar({
+    schedule: createWeeklySchedule('half'),
+    companyDaysOff: ['2027-08-02', '2027-08-03'],
+  });
+  const record = createLeaveRecord({ start: '2027-08-02', end: '2027-08-07', days: 5.5 });
+  expect(createLeaveRequest(changedCalendar, [], record)).toMatchObject({
+    start: '2027-08-02',
+    end: '2027-08-07',
+    days: 5.5,
+  });
 });

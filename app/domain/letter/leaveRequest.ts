@@ -1,6 +1,7 @@
 import { countCalendarDays, type DateRange, type IsoDate } from '../../utils/isoDate';
 import type { WorkCalendar } from '../calendar/workCalendar';
-import { calculateLeaveDays, findLeaveRange, getReturnDate } from '../leave/leaveDays';
+import { findReturnDate } from '../leave/adjacentLeave';
+import { calculateLeaveDays, findLeaveRange } from '../leave/leaveDays';
 import { isHalfDayLeave } from '../leave/leaveDraft';
 import { type LeaveRecord } from '../leave/leaveRecord';
 
@@ -14,10 +15,24 @@ export interface LeaveRequest extends RequestedLeave {
   hasUncountedDays: boolean;
 }
 
-/** Annual leave runs from its first to its last working day; other leave keeps its recorded dates. */
-export function createLeaveRequest(calendar: WorkCalendar, leave: RequestedLeave): LeaveRequest {
+/**
+ * Annual leave runs from its first to its last working day. Other leave keeps its recorded dates, as
+ * does a record whose stored `days` no longer match the calendar: the narrowed range would not hold them.
+ */
+function getRequestedRange(calendar: WorkCalendar, leave: RequestedLeave): DateRange {
+  const canNarrow =
+    leave.type === 'annual' && calculateLeaveDays(calendar, leave.start, leave.end) === leave.days;
+  return (canNarrow && findLeaveRange(calendar, leave)) || leave;
+}
+
+/** `records` decide the return date. */
+export function createLeaveRequest(
+  calendar: WorkCalendar,
+  records: readonly LeaveRecord[],
+  leave: RequestedLeave,
+): LeaveRequest {
   const { type, excuseReason, days, hours } = leave;
-  const { start, end } = (type === 'annual' && findLeaveRange(calendar, leave)) || leave;
+  const { start, end } = getRequestedRange(calendar, leave);
   const isPartOfDay = type === 'hourly' || isHalfDayLeave(calendar, leave);
   return {
     type,
@@ -26,7 +41,7 @@ export function createLeaveRequest(calendar: WorkCalendar, leave: RequestedLeave
     hours,
     start,
     end,
-    returnDate: isPartOfDay ? null : getReturnDate(calendar, end),
+    returnDate: isPartOfDay ? null : findReturnDate(calendar, records, end),
     hasUncountedDays:
       type === 'annual' && start !== end && days < countCalendarDays({ start, end }),
   };
@@ -35,11 +50,12 @@ export function createLeaveRequest(calendar: WorkCalendar, leave: RequestedLeave
 /** For annual leave that has no record. Returns `null` when `range` holds no working day. */
 export function createAnnualLeaveRequest(
   calendar: WorkCalendar,
+  records: readonly LeaveRecord[],
   range: DateRange,
 ): LeaveRequest | null {
   const days = calculateLeaveDays(calendar, range.start, range.end);
   if (days === 0) return null;
-  return createLeaveRequest(calendar, {
+  return createLeaveRequest(calendar, records, {
     ...range,
     type: 'annual',
     excuseReason: null,

@@ -32,6 +32,8 @@ describe('setEmploymentDates', () => {
     expect(setEmploymentDates(createSampleProfile(), dates, TODAY).leaveTracking).toEqual({
       enteredOn: TODAY,
       correctionDays: 0,
+      correctedOn: null,
+      earlierContracts: [],
     });
   });
 
@@ -40,6 +42,8 @@ describe('setEmploymentDates', () => {
     expect(setEmploymentDates(createSampleProfile(), dates, TODAY).leaveTracking).toEqual({
       enteredOn: '2026-09-05',
       correctionDays: 4,
+      correctedOn: '2026-09-05',
+      earlierContracts: [],
     });
   });
 });

@@ -1,4 +1,5 @@
 import { addYears, type IsoDate } from '../../utils/isoDate';
+import { createLeaveTracking } from '../leave/leaveTracking';
 import type { UserData } from '../userData';
 import type { Profile } from './profile';
 
@@ -39,7 +40,6 @@ export function setEmploymentDates(
 ): Pick<UserData, 'profile' | 'leaveTracking'> {
   return {
     profile: { ...profile, ...dates },
-    leaveTracking:
-      dates.hireDate === profile.hireDate ? leaveTracking : { enteredOn: today, correctionDays: 0 },
+    leaveTracking: dates.hireDate === profile.hireDate ? leaveTracking : createLeaveTracking(today),
   };
 }

@@ -95,7 +95,7 @@ export const settings: Translation<typeof source> = {
     label: 'Net monthly salary',
     hint: 'What reaches your account after deductions. It applies from %{date}.',
     minimumWageLabel: 'Against the net minimum wage',
-    minimumWageUnit: 'times',
+    minimumWageUnit: '×',
     minimumWage: 'Net minimum wage: %{amount}',
     history: 'Salary history',
     historyDescription: 'Add, correct or delete earlier salaries',
@@ -108,7 +108,7 @@ export const settings: Translation<typeof source> = {
     defaultSummary: 'No special rules',
     countsSaturdayAsLeave: {
       title: 'Saturday counts as leave',
-      example: 'Even if you do not work Saturdays, two weeks of leave cost 11 days, not 10.',
+      example: 'Each Saturday inside your leave costs a full day: two weeks cost 11.',
     },
     countsEveAsFullDay: {
       title: 'An eve costs a full day',
@@ -121,7 +121,7 @@ export const settings: Translation<typeof source> = {
     },
     contractualDays: 'Annual leave in your contract',
     contractualHint:
-      'It applies when it is above the legal minimum: with 14 days by law and 18 by contract, you get 18.',
+      'It applies when it is above the legal minimum: with 14 days by law and 18 by contract, you get 18. Past years and a corrected balance stay as they are.',
     contractualSummary: { one: '%{count} day by contract', other: '%{count} days by contract' },
     dayUnit: 'days',
     note: 'Leave that you have already saved keeps its day count. The rules apply to new calculations.',

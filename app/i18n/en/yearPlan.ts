@@ -15,6 +15,7 @@ export const yearPlan: Translation<typeof source> = {
   },
   tenDayLeave: 'Include a 10-day leave',
   tenDayLeaveHint: 'As Labour Law art. 56 requires',
+  tenDayLeaveBooked: 'Your booked leave meets this: %{dates}',
   summary: {
     one: '%{count} break of %{longestDays} days',
     other: '%{count} breaks · longest %{longestDays} days',
@@ -25,6 +26,7 @@ export const yearPlan: Translation<typeof source> = {
     one: 'This plan takes %{count} day more than you have left.',
     other: 'This plan takes %{count} days more than you have left.',
   },
+  advanceLeave: 'Your first leave arrives on %{date}. Earlier leave counts as an advance.',
   overview: 'Calendar for %{year}. Months with a break: %{months}',
   restInBreak: 'Part of a break',
   breaks: 'Your breaks',

@@ -63,7 +63,7 @@ export const letter = {
     firstDate: 'İlk izin günü',
     lastDate: 'Son izin günü',
     duration: 'İzin süresi',
-    returnDate: 'İşe başlama tarihi',
+    returnDate: 'İşe dönüş tarihi',
     hours: 'İzin saatleri',
     signature: 'İmza',
     approval: 'İşveren Onayı',

@@ -103,7 +103,7 @@ export const settings = {
     defaultSummary: 'Özel kural yok',
     countsSaturdayAsLeave: {
       title: 'Cumartesi izinden sayılır',
-      example: 'Cumartesi çalışmasan da iki haftalık izin 10 değil, 11 gün düşer.',
+      example: 'İznin içindeki her cumartesi tam gün düşer: iki hafta 11 gün tutar.',
     },
     countsEveAsFullDay: {
       title: 'Arife tam gün sayılır',
@@ -116,7 +116,7 @@ export const settings = {
     },
     contractualDays: 'Sözleşmedeki yıllık izin',
     contractualHint:
-      'Yasal süreden uzunsa geçerlidir: yasal hakkın 14, sözleşmen 18 günse 18 gün kazanırsın.',
+      'Yasal süreden uzunsa geçerlidir: yasal hakkın 14, sözleşmen 18 günse 18 gün kazanırsın. Geçmiş yılların ve düzelttiğin bakiye değişmez.',
     contractualSummary: 'Sözleşmede %{count} gün',
     dayUnit: 'gün',
     note: 'Kayıtlı izinlerinin gün sayısı değişmez; kurallar yeni hesaplarda kullanılır.',

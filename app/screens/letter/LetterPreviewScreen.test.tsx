@@ -1,20 +1,19 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { createSampleProfile } from '../../../dev/sampleProfiles';
+import { createLeaveRecord, createSampleProfile } from '../../../dev/sampleProfiles';
 import {
   createUserData,
   flushPromises,
   readStoredUserData,
   renderApp,
+  restartApp,
 } from '../../../test/renderApp';
 import { press, typeText } from '../../../test/userActions';
 
 const SHARE = 'Share or save';
 const SUBMIT = 'Save and see the letter';
+const MARCH_PARAMS = { leaveRange: { start: '2027-03-08', end: '2027-03-12' } };
 
-function renderLetter({
-  userData = createSampleProfile(),
-  params = { leaveRange: { start: '2027-03-08', end: '2027-03-12' } },
-} = {}) {
+function renderLetter({ userData = createSampleProfile(), params = MARCH_PARAMS } = {}) {
   return renderApp({ userData, route: 'LetterPreview', params });
 }
 
@@ -72,6 +71,17 @@ test('a deleted record leads to the list of records', async () => {
   expect(screen.getByRole('heading', { name: 'Which leave is it for?' })).toBeOnTheScreen();
 });
 
+test('the return date skips booked leave', async () => {
+  await renderLetter({
+    userData: {
+      ...createSampleProfile(),
+      leaveRecords: [createLeaveRecord({ start: '2027-03-12' })],
+    },
+    params: { leaveRange: { start: '2027-03-08', end: '2027-03-08' } },
+  });
+  expect(getPreviewHtml()).toContain('15 Mart 2027, Pazartesi');
+});
+
 describe('with a missing employer', () => {
   const userData = createUserData({ profile: { fullName: 'Örnek Çalışan', jobTitle: 'Uzman' } });
 
@@ -87,6 +97,13 @@ describe('with a missing employer', () => {
     await typeText('Employer', 'Örnek A.Ş.');
     await press(SUBMIT);
     expect(getPreviewHtml()).toContain('Örnek A.Ş.');
+  });
+
+  test('a blank answer is not asked for again', async () => {
+    const services = await renderLetter({ userData });
+    await press(SUBMIT);
+    await restartApp(services, { route: 'LetterPreview', params: MARCH_PARAMS });
+    expect(screen.getByRole('button', { name: SHARE })).toBeOnTheScreen();
   });
 
   test('a failed save keeps the input', async () => {

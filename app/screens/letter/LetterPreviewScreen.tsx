@@ -10,6 +10,7 @@ import {
   createLeaveRequest,
   type LeaveRequest,
 } from '../../domain/letter/leaveRequest';
+import { needsLetterForm } from '../../domain/profile/profile';
 import { useWorkCalendar } from '../../hooks/useWorkCalendar';
 import type { RootStackParamList, ScreenProps } from '../../routes';
 import { ApplicantForm } from './components/ApplicantForm';
@@ -18,16 +19,16 @@ import { LetterDocument } from './components/LetterDocument';
 function useLeaveRequest(params: RootStackParamList['LetterPreview']): LeaveRequest | null {
   const calendar = useWorkCalendar();
   const records = useUserData((userData) => userData.leaveRecords);
-  if ('leaveRange' in params) return createAnnualLeaveRequest(calendar, params.leaveRange);
+  if ('leaveRange' in params) return createAnnualLeaveRequest(calendar, records, params.leaveRange);
   const record = records.find(({ id }) => id === params.recordId);
-  return record ? createLeaveRequest(calendar, record) : null;
+  return record ? createLeaveRequest(calendar, records, record) : null;
 }
 
 export function LetterPreviewScreen({ navigation, route }: ScreenProps<'LetterPreview'>) {
   const { t } = useLocalizer();
   const request = useLeaveRequest(route.params);
-  const { fullName, jobTitle, employer } = useUserData((userData) => userData.profile);
-  const [isFormOpen, setIsFormOpen] = useState([fullName, jobTitle, employer].includes(null));
+  const profile = useUserData((userData) => userData.profile);
+  const [isFormOpen, setIsFormOpen] = useState(needsLetterForm(profile));
 
   if (!request) {
     return (

@@ -10,7 +10,11 @@ const APPLICANT = { fullName: 'Örnek Çalışan', jobTitle: 'Uzman', employer: 
 
 function createHtml(fields = {}, applicant = {}) {
   return createLetterHtml(createLocalizer('tr'), {
-    request: createLeaveRequest(calendar, createLeaveRecord({ start: '2027-06-07', ...fields })),
+    request: createLeaveRequest(
+      calendar,
+      [],
+      createLeaveRecord({ start: '2027-06-07', ...fields }),
+    ),
     applicant: { ...APPLICANT, ...applicant },
     date: '2027-01-10',
   });
@@ -45,7 +49,7 @@ test.each([
 });
 
 test('the return date has its weekday', () => {
-  expect(createHtml()).toContain('<th>İşe başlama tarihi</th><td>8 Haziran 2027, Salı</td>');
+  expect(createHtml()).toContain('<th>İşe dönüş tarihi</th><td>8 Haziran 2027, Salı</td>');
 });
 
 test('part of a day has a blank for the hours', () => {

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { createCorrectedTracking } from '../../../dev/sampleProfiles';
 import { FEBRUARY_LEAVE, readLine, renderWithLeave } from '../../../test/leaveActions';
 import { readStoredUserData } from '../../../test/renderApp';
 import { press, setSwitch, typeText } from '../../../test/userActions';
@@ -14,6 +15,8 @@ test('stores the difference from the figure that HR shows', async () => {
   expect((await readStoredUserData(services)).leaveTracking).toEqual({
     enteredOn: '2027-01-10',
     correctionDays: 4.5,
+    correctedOn: '2027-01-10',
+    earlierContracts: [],
   });
 });
 
@@ -33,7 +36,7 @@ test('refuses text that is not a number', async () => {
 
 test('removes an earlier correction', async () => {
   const services = await renderCorrection({
-    leaveTracking: { enteredOn: '2027-01-10', correctionDays: 4 },
+    leaveTracking: createCorrectedTracking('2027-01-10', 4),
   });
   await press('Remove the correction');
   expect((await readStoredUserData(services)).leaveTracking.correctionDays).toBe(0);

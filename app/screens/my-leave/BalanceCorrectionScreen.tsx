@@ -24,6 +24,12 @@ import {
   REPORTED_DAYS_RANGE,
 } from '../../domain/leave/balanceCorrection';
 import type { LeaveBalance } from '../../domain/leave/leaveBalance';
+import {
+  type LeaveTracking,
+  removeCorrection,
+  setCorrection,
+} from '../../domain/leave/leaveTracking';
+import type { UserData } from '../../domain/userData';
 import { useLeaveBalance } from '../../hooks/useLeaveBalance';
 import { useToast } from '../../hooks/useToast';
 import { createNumberSchema } from '../../i18n/fieldSchemas';
@@ -53,21 +59,20 @@ function CorrectionForm({ balance }: { balance: LeaveBalance }) {
   const reportedBalance = schema.safeParse(useWatch({ control })).data;
   const result = reportedBalance ? applyReportedBalance(balance, reportedBalance) : balance;
 
-  async function saveCorrection(correctionDays: number, message: string) {
-    const isSaved = await updateUserData(({ leaveTracking }) => ({
-      leaveTracking: { enteredOn: leaveTracking.enteredOn ?? today, correctionDays },
-    }));
+  async function saveTracking(getTracking: (userData: UserData) => LeaveTracking, message: string) {
+    const isSaved = await updateUserData((userData) => ({ leaveTracking: getTracking(userData) }));
     if (!isSaved) return;
     closeForm();
     showToast({ message });
   }
 
-  const submitForm = handleSubmit((values) =>
-    saveCorrection(
-      applyReportedBalance(balance, values).correctionDays,
+  const submitForm = handleSubmit((values) => {
+    const { correctionDays } = applyReportedBalance(balance, values);
+    return saveTracking(
+      ({ leaveTracking }) => setCorrection(leaveTracking, correctionDays, today),
       t('leave.correction.saved'),
-    ),
-  );
+    );
+  });
 
   return (
     <Screen
@@ -136,11 +141,16 @@ function CorrectionForm({ balance }: { balance: LeaveBalance }) {
         />
       </RowGroup>
       <Footnote>{t('leave.correction.footnote')}</Footnote>
-      {balance.correctionDays !== 0 && (
+      {balance.isCorrected && (
         <Button
           label={t('leave.correction.remove')}
           variant="plainDestructive"
-          onPress={() => saveCorrection(0, t('leave.correction.removed'))}
+          onPress={() =>
+            saveTracking(
+              (userData) => removeCorrection(userData, today),
+              t('leave.correction.removed'),
+            )
+          }
         />
       )}
       {discardSheet}

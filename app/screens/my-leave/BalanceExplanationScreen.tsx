@@ -26,6 +26,7 @@ function BalanceDetails({ balance, hireDate }: { balance: LeaveBalance; hireDate
   const remainingText = formatNumber(balance.remainingDays);
   const remarks = [
     { name: 'correctionIncluded', count: balance.correctionDays },
+    { name: 'correctionDeducted', count: -balance.correctionDays - balance.unrecordedDays },
     { name: 'sickRefund', count: getTotalSickRefund(balance) },
     { name: 'plannedAfterAccrual', count: balance.daysAfterNextAccrual },
   ] as const;

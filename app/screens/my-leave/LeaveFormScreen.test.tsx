@@ -9,6 +9,7 @@ import {
 } from '../../../test/leaveActions';
 import { flushPromises } from '../../../test/renderApp';
 import { pickDate, press, selectOption, setSwitch, typeText } from '../../../test/userActions';
+import { DEFAULT_EMPLOYER_POLICY } from '../../domain/calendar/employerPolicy';
 
 const renderNewForm = (options) => renderWithLeave({ route: 'LeaveForm', ...options });
 const renderSavedForm = (records = [FEBRUARY_LEAVE]) =>
@@ -55,7 +56,7 @@ describe('a new record', () => {
 
   test('shows the statutory length of an excuse', async () => {
     await renderNewForm();
-    await selectOption('Leave type', 'Excuse leave');
+    await selectOption('Leave type', 'Excused leave');
     await selectOption('Reason', 'Paternity');
     expect(screen.getByText(/^By law: 10 days of paid leave/)).toBeOnTheScreen();
   });
@@ -86,6 +87,15 @@ describe('a new record', () => {
     expect(screen.getByText('Your balance goes 2 days below zero.')).toBeOnTheScreen();
     await press('Save');
     expect(await readStoredLeave(services)).toMatchObject([{ days: 22 }]);
+  });
+
+  test('says that the Saturday before it can be deducted when it joins other leave', async () => {
+    await renderNewForm({
+      employerPolicy: { ...DEFAULT_EMPLOYER_POLICY, countsSaturdayAsLeave: true },
+      records: [{ start: '2027-08-02', end: '2027-08-06', days: 5 }],
+    });
+    await pickLeaveDates('2027-08-09', '2027-08-13');
+    expect(screen.getByText(/the Saturday between may be deducted too/)).toBeOnTheScreen();
   });
 
   test('is stored once after a double tap', async () => {
@@ -127,6 +137,22 @@ describe('bad input', () => {
     expect(await readStoredLeave(services)).toHaveLength(1);
   });
 
+  test('a worked holiday alone is refused with its own cause', async () => {
+    await renderNewForm({
+      employerPolicy: { ...DEFAULT_EMPLOYER_POLICY, worksOnPublicHolidays: true },
+    });
+    await pickDate('First day', '2027-07-15');
+    expect(screen.getByText(/^A public holiday takes no leave/)).toBeOnTheScreen();
+  });
+
+  test('an overlap with unpaid leave names its type', async () => {
+    await renderNewForm({ records: [{ ...FEBRUARY_LEAVE, type: 'unpaid' }] });
+    await pickDate('First day', '2027-02-02');
+    expect(
+      screen.getByText('These dates overlap unpaid leave: 1–3 February 2027.'),
+    ).toBeOnTheScreen();
+  });
+
   test('zero hours are refused', async () => {
     await renderNewForm();
     await selectOption('Leave type', 'Hourly leave');
@@ -156,6 +182,13 @@ describe('a saved record', () => {
     await typeText('Note', 'Ski trip');
     await press('Save');
     expect(await readStoredLeave(services)).toMatchObject([{ days: 2, note: 'Ski trip' }]);
+  });
+
+  test('is recounted on request', async () => {
+    const services = await renderSavedForm([{ ...FEBRUARY_LEAVE, days: 2 }]);
+    await press('Recalculate: 3 days');
+    await press('Save');
+    expect(await readStoredLeave(services)).toMatchObject([{ days: 3 }]);
   });
 
   test('is cancelled through its status', async () => {
@@ -191,7 +224,7 @@ describe('a saved record', () => {
   test('stores pending changes before it opens the letter', async () => {
     const services = await renderSavedForm();
     await pickDate('Last day', '2027-02-05');
-    await press('Make Letter');
+    await press('Make letter');
     expect(await readStoredLeave(services)).toMatchObject([{ end: '2027-02-05', days: 5 }]);
     expect(screen.queryByText('Edit leave')).toBeNull();
   });

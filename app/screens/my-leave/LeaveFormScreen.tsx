@@ -67,7 +67,9 @@ export function LeaveFormScreen({ route }: ScreenProps<'LeaveForm'>) {
         />
       )}
       <LeaveFields form={form} />
-      {!result.problem && <LeavePreview draft={draft} days={result.days} />}
+      {!result.problem && (
+        <LeavePreview draft={draft} days={result.days} onRecount={form.recountDays} />
+      )}
       <StatusAndNoteFields form={form} />
       <ConfirmSheet
         isOpen={isConfirmingDeletion}

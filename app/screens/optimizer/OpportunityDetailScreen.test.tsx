@@ -3,6 +3,7 @@ import { findSampleOpportunity } from '../../../dev/sampleOpportunities';
 import { createLeaveRecord } from '../../../dev/sampleProfiles';
 import { createUserData, readStoredUserData, renderApp } from '../../../test/renderApp';
 import { press } from '../../../test/userActions';
+import { DEFAULT_EMPLOYER_POLICY } from '../../domain/calendar/employerPolicy';
 
 const RAMADAN_BREAK = findSampleOpportunity('2027-03-06', '2027-03-14');
 
@@ -78,6 +79,17 @@ describe('dates', () => {
     await renderDetail({ today });
 
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it('says that the Saturday after it can be deducted when it joins other leave', async () => {
+    await renderDetail({
+      userData: {
+        employerPolicy: { ...DEFAULT_EMPLOYER_POLICY, countsSaturdayAsLeave: true },
+        leaveRecords: [createLeaveRecord({ start: '2027-03-15' })],
+      },
+    });
+
+    expect(screen.getByText(/the Saturday between may be deducted too/)).toBeOnTheScreen();
   });
 
   it('says when other leave is booked on the return date', async () => {

@@ -2,11 +2,12 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { getBudgetText, listBreakLabels, renderOptimizer } from '../../../test/optimizerActions';
 import { advanceTime, readStoredUserData, restartApp } from '../../../test/renderApp';
 import { press, setSwitch, typeText } from '../../../test/userActions';
+import { createLeaveTracking } from '../../domain/leave/leaveTracking';
 
 const SAVE_DELAY_MS = 500;
 const BALANCE_OF_20_DAYS = {
   profile: { hireDate: '2019-09-02' },
-  leaveTracking: { enteredOn: '2026-09-05', correctionDays: 0 },
+  leaveTracking: createLeaveTracking('2026-09-05'),
 };
 
 async function readStoredSettings(services) {

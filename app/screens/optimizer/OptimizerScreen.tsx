@@ -19,7 +19,7 @@ export function OptimizerScreen() {
   const remainingDays = useRemainingLeaveDays();
   const [settings, updateSettings] = useOptimizerSettings();
   const [{ year, budgetDays }, deferredQuery] = useOptimizerQuery(settings, remainingDays);
-  const [addedPlan, setAddedPlan] = useAddedPlan(deferredQuery.year);
+  const { addedPlan, setAddedPlan, dismissAddedPlan } = useAddedPlan(deferredQuery);
   const [view, setView] = useState<OptimizerView>('ranking');
   const deferredView = useDeferredValue(view);
 
@@ -27,7 +27,7 @@ export function OptimizerScreen() {
 
   /** A budget that follows the balance has already dropped by the added plan; a typed one has not. */
   function planAgain({ leaveDays }: YearPlan) {
-    setAddedPlan(null);
+    dismissAddedPlan();
     if (settings.budgetDays === null) return;
     const leftoverDays = settings.budgetDays - leaveDays;
     updateSettings({ budgetDays: leftoverDays >= MINIMUM_BUDGET_DAYS ? leftoverDays : null });
@@ -48,7 +48,7 @@ export function OptimizerScreen() {
   ) : (
     <>
       {budgetCard}
-      <PlanControls settings={settings} updateSettings={updateSettings} />
+      <PlanControls year={year} settings={settings} updateSettings={updateSettings} />
     </>
   );
 

@@ -1,7 +1,9 @@
 import { screen } from '@testing-library/react-native';
+import { readLine, renderWithLeave } from '../../../test/leaveActions';
 import { createUserData, readStoredUserData, renderApp } from '../../../test/renderApp';
 import { press, setSwitch, typeText } from '../../../test/userActions';
 import { DEFAULT_EMPLOYER_POLICY } from '../../domain/calendar/employerPolicy';
+import { createLeaveTracking } from '../../domain/leave/leaveTracking';
 
 const DAYS_LABEL = 'Annual leave in your contract';
 
@@ -44,4 +46,19 @@ test.each(['0', '366', '20,5', 'abc'])('refuses contractual days "%s"', async (t
   await press('Save');
 
   expect(screen.getByText('Enter a whole number from 1 to 365.')).toBeOnTheScreen();
+});
+
+test('new contractual days do not change the days carried over', async () => {
+  await renderWithLeave({
+    route: 'BalanceExplanation',
+    leaveTracking: createLeaveTracking('2026-01-15'),
+  });
+  await press('Leave days in your contract');
+  await typeText(DAYS_LABEL, '24');
+  await press('Save');
+
+  expect(['Entitlement', 'Carried over'].map(readLine)).toEqual([
+    'Entitlement 24',
+    'Carried over +20',
+  ]);
 });

@@ -28,6 +28,8 @@ test('restarts balance tracking on saving a new hire date', async () => {
   expect((await readStoredUserData(services)).leaveTracking).toEqual({
     enteredOn: '2027-01-10',
     correctionDays: 0,
+    correctedOn: null,
+    earlierContracts: [],
   });
 });
 

@@ -5,7 +5,7 @@ import {
   readStoredUserData,
   renderApp,
 } from '../../../test/renderApp';
-import { pickDate, press, selectOption } from '../../../test/userActions';
+import { pickDate, press, selectOption, setSwitch } from '../../../test/userActions';
 import { createWeeklySchedule } from '../../domain/calendar/workSchedule';
 
 function openForm(schedule = createWeeklySchedule('off')) {
@@ -103,4 +103,13 @@ test('keeps an edited cycle while another kind is selected', async () => {
   await press(/Rotating shifts/, 'radio');
 
   expect(screen.getByRole('button', { name: 'Day 1: Half' })).toBeOnTheScreen();
+});
+
+test('saves holiday work with a rotating schedule', async () => {
+  const services = await openForm();
+  await press(/^Rotating shifts/, 'radio');
+  await setSwitch('I work on public holidays', true);
+  await press('Save');
+
+  expect((await readStoredUserData(services)).employerPolicy.worksOnPublicHolidays).toBe(true);
 });

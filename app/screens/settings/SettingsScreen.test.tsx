@@ -23,6 +23,12 @@ test.each([
   expect(getRowValue(title, expectedValue)).toBeOnTheScreen();
 });
 
+test('limits the profile summary to two lines', async () => {
+  await openSettings(createSampleProfile());
+
+  expect(getRowValue('Profile', /^Örnek Çalışan/)).toHaveProp('numberOfLines', 2);
+});
+
 test('shows a saved value after returning from its form', async () => {
   await openSettings();
   await press('Profile');

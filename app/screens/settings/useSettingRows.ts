@@ -37,6 +37,7 @@ export function useSettingRows(): Record<'profile' | 'leave' | 'about', ListRowP
       {
         title: t('settings.profile.title'),
         subtitle: describeProfile(localizer, profile),
+        subtitleLineLimit: 2,
         icon: 'person-outline',
         onPress: () => navigate('ProfileSettings'),
       },

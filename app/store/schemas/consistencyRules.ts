@@ -1,10 +1,7 @@
 import { HOURS_PER_WORKING_DAY } from '../../data/leaveLaw';
 import type { SpendWeight } from '../../domain/inflation/spendWeight';
-import {
-  type LeaveRecord,
-  type LeaveTracking,
-  MAXIMUM_SPAN_DAYS,
-} from '../../domain/leave/leaveRecord';
+import { type LeaveRecord, MAXIMUM_SPAN_DAYS } from '../../domain/leave/leaveRecord';
+import type { LeaveTracking } from '../../domain/leave/leaveTracking';
 import { sumField } from '../../domain/sums';
 
 // Rules that the forms guarantee and the screens rely on, which an edited backup can break.

@@ -4,19 +4,23 @@ import {
   LEAVE_STATUSES,
   LEAVE_TYPES,
   type LeaveRecord,
-  type LeaveTracking,
   MAXIMUM_SPAN_DAYS,
 } from '../../domain/leave/leaveRecord';
+import type { LeaveTracking } from '../../domain/leave/leaveTracking';
 import type { SavedCalendarEvent } from '../../domain/leave/savedCalendarEvent';
 import { LIMITS } from '../../domain/limits';
 import { countCalendarDays } from '../../utils/isoDate';
 import {
+  contractualDaysSchema,
   dateRangeShape,
   idSchema,
   instantSchema,
   isoDateSchema,
   isOrderedRange,
 } from './valueSchemas';
+
+/** One for each year that `isoDateSchema` accepts. */
+const MAXIMUM_EARLIER_CONTRACT_COUNT = 201;
 
 export const leaveRecordSchema = z
   .object({
@@ -38,6 +42,10 @@ export const leaveRecordSchema = z
 export const leaveTrackingSchema = z.object({
   enteredOn: isoDateSchema.nullable(),
   correctionDays: z.number(),
+  correctedOn: isoDateSchema.nullable(),
+  earlierContracts: z
+    .array(z.object({ endDate: isoDateSchema, days: contractualDaysSchema.nullable() }))
+    .max(MAXIMUM_EARLIER_CONTRACT_COUNT),
 }) satisfies z.ZodType<LeaveTracking>;
 
 export const savedCalendarEventSchema = z.object({

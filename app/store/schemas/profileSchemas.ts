@@ -7,10 +7,9 @@ import {
   WEEKDAYS,
   WORKLOADS,
 } from '../../domain/calendar/workSchedule';
-import { LIMITS } from '../../domain/limits';
 import type { Profile } from '../../domain/profile/profile';
 import { LANGUAGE_PREFERENCES, type Preferences, THEME_PREFERENCES } from '../../domain/userData';
-import { dayOfMonthSchema, isoDateSchema, nameSchema } from './valueSchemas';
+import { contractualDaysSchema, dayOfMonthSchema, isoDateSchema, nameSchema } from './valueSchemas';
 
 const workloadSchema = z.enum(WORKLOADS);
 
@@ -37,6 +36,7 @@ export const profileSchema = z.object({
   fullName: nameSchema.nullable(),
   jobTitle: nameSchema.nullable(),
   employer: nameSchema.nullable(),
+  hasAnsweredLetterForm: z.boolean(),
   hireDate: isoDateSchema.nullable(),
   birthDate: isoDateSchema.nullable(),
   schedule: scheduleSchema,
@@ -52,5 +52,5 @@ export const employerPolicySchema = z.object({
   countsSaturdayAsLeave: z.boolean(),
   countsEveAsFullDay: z.boolean(),
   worksOnPublicHolidays: z.boolean(),
-  contractualLeaveDays: z.int().positive().max(LIMITS.contractualLeaveDays).nullable(),
+  contractualLeaveDays: contractualDaysSchema.nullable(),
 }) satisfies z.ZodType<EmployerPolicy>;

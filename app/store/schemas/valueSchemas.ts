@@ -16,6 +16,7 @@ export const isoDateSchema = z.string().refine(isSupportedDate);
 export const isoMonthSchema = z.string().refine((month) => isSupportedDate(`${month}-01`));
 export const instantSchema = z.iso.datetime({ offset: true });
 export const dayOfMonthSchema = z.int().min(1).max(LAST_DAY_OF_MONTH);
+export const contractualDaysSchema = z.int().positive().max(LIMITS.contractualLeaveDays);
 export const kurusSchema = z.int().positive().max(LIMITS.amountKurus);
 export const nameSchema = z.string().min(1).max(LIMITS.nameLength);
 

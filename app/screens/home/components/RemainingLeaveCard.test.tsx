@@ -16,6 +16,17 @@ test('counts down to the first accrual in the first year', async () => {
   );
 });
 
+test('shows a negative balance in the first year', async () => {
+  await renderWithLeave({
+    route: 'Home',
+    profile: { hireDate: '2026-09-01' },
+    records: [FEBRUARY_LEAVE],
+  });
+  expect(screen.getByRole('button', { name: /Leave left/ })).toHaveTextContent(
+    /−3daysFirst leave: 1 September$/,
+  );
+});
+
 test('opens My Leave', async () => {
   await renderWithLeave({ route: 'Home' });
   await press(/Leave left/);

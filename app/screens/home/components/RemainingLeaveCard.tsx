@@ -4,7 +4,7 @@ import { useToday } from '../../../context/TodayContext';
 import {
   getFirstYearProgress,
   getRemainingShare,
-  isAwaitingFirstCredit,
+  isFirstYearWithoutLeave,
 } from '../../../domain/leave/leaveBalance';
 import { useLeaveBalance } from '../../../hooks/useLeaveBalance';
 import { getYear } from '../../../utils/isoDate';
@@ -32,7 +32,7 @@ export function RemainingLeaveCard() {
   const openMyLeave = () => navigation.navigate('Tabs', { screen: 'MyLeave' });
   const date = formatDate(balance.nextAccrual.date, { currentYear: getYear(today) });
 
-  if (isAwaitingFirstCredit(balance)) {
+  if (isFirstYearWithoutLeave(balance)) {
     const { daysUntilAccrual, elapsedShare } = getFirstYearProgress(balance, today);
     return (
       <StatCard
@@ -54,7 +54,9 @@ export function RemainingLeaveCard() {
       value={formatNumber(balance.remainingDays)}
       unit={t('leave.dayUnit', { count: balance.remainingDays })}
       progress={getRemainingShare(balance)}
-      caption={t('leave.homeCard.nextAccrual', { date })}
+      caption={t(`leave.homeCard.${balance.serviceYears === 0 ? 'firstAccrual' : 'nextAccrual'}`, {
+        date,
+      })}
       onPress={openMyLeave}
     />
   );

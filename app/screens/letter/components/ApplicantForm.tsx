@@ -18,7 +18,10 @@ export function ApplicantForm({ onSaved }: { onSaved(): void }) {
   const { discardSheet } = useDiscardGuard(hasChanges);
 
   async function saveApplicant(update: UserDataUpdate) {
-    if (await updateUserData(update)) onSaved();
+    const isSaved = await updateUserData((userData) => ({
+      profile: { ...userData.profile, ...update(userData).profile, hasAnsweredLetterForm: true },
+    }));
+    if (isSaved) onSaved();
   }
 
   return (

@@ -7,8 +7,9 @@ import { Text } from '../../../components/Text';
 import { useLocalizer } from '../../../context/LocalizerContext';
 import { useToday } from '../../../context/TodayContext';
 import {
+  canHaveUntrackedDays,
   getFirstYearProgress,
-  isAwaitingFirstCredit,
+  isFirstYearWithoutLeave,
   type LeaveBalance,
 } from '../../../domain/leave/leaveBalance';
 import { listBalanceLines } from '../listBalanceLines';
@@ -86,10 +87,10 @@ function FirstYearSummary({ balance }: { balance: LeaveBalance }) {
 export function BalanceCard({ balance }: { balance: LeaveBalance }) {
   const { t, formatDate } = useLocalizer();
   const navigation = useNavigation();
-  const { nextAccrual, serviceYears, remainingDays } = balance;
+  const { nextAccrual, serviceYears } = balance;
   return (
     <Card padding="none" className="px-4 pb-1 pt-4">
-      {isAwaitingFirstCredit(balance) && remainingDays === 0 ? (
+      {isFirstYearWithoutLeave(balance) ? (
         <FirstYearSummary balance={balance} />
       ) : (
         <BalanceSummary balance={balance} />
@@ -103,6 +104,16 @@ export function BalanceCard({ balance }: { balance: LeaveBalance }) {
         subtitle={t('leave.explanation.title')}
         onPress={() => navigation.navigate('BalanceExplanation')}
       />
+      {canHaveUntrackedDays(balance) && (
+        <>
+          <Divider />
+          <ListRow
+            title={t('leave.balance.carryOverTitle')}
+            subtitle={t('leave.balance.carryOverMessage')}
+            onPress={() => navigation.navigate('BalanceCorrection')}
+          />
+        </>
+      )}
     </Card>
   );
 }

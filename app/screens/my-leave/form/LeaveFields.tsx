@@ -18,16 +18,18 @@ import {
   MAXIMUM_SPAN_DAYS,
 } from '../../../domain/leave/leaveRecord';
 import { useWorkCalendar } from '../../../hooks/useWorkCalendar';
+import { formatOverlap } from '../../../i18n/leaveText';
 import type { Localizer } from '../../../i18n/localizer';
 import type { IsoDate } from '../../../utils/isoDate';
 import type { LeaveForm } from './useLeaveForm';
 
 const MARK_DIRTY = { shouldDirty: true };
 
-function formatProblem({ t, formatDateRange }: Localizer, problem: DraftProblem): string {
+function formatProblem(localizer: Localizer, problem: DraftProblem): string {
+  const { t } = localizer;
   switch (problem.cause) {
     case 'overlap':
-      return t('leave.overlap', { dates: formatDateRange(problem.otherRecord) });
+      return formatOverlap(localizer, problem.otherRecord);
     case 'outsideHolidayTable':
       return t('leave.form.outsideHolidayTable', {
         firstYear: FIRST_HOLIDAY_YEAR,

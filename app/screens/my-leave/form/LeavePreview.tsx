@@ -8,6 +8,7 @@ import { Notice } from '../../../components/Notice';
 import { Text } from '../../../components/Text';
 import { useLocalizer } from '../../../context/LocalizerContext';
 import { useUserData } from '../../../context/StoreContext';
+import { isJoinedAcrossSaturday } from '../../../domain/leave/adjacentLeave';
 import {
   getTotalSickRefund,
   isHistoryOnly,
@@ -16,6 +17,7 @@ import {
 import {
   countDraftDays,
   createDraftRecord,
+  isHalfDayLeave,
   type LeaveDraft,
   listDraftDeductions,
 } from '../../../domain/leave/leaveDraft';
@@ -62,17 +64,23 @@ function DayTotal({ label, days }: { label: string; days: number }) {
   );
 }
 
+interface LeavePreviewProps {
+  draft: LeaveDraft;
+  days: number;
+  /** Replaces a stored `days` with the count from the current calendar. */
+  onRecount(): void;
+}
+
 /** What saving `draft`, at a length of `days`, deducts and leaves. */
-export function LeavePreview({ draft, days }: { draft: LeaveDraft; days: number }) {
+export function LeavePreview({ draft, days, onRecount }: LeavePreviewProps) {
   const localizer = useLocalizer();
   const { t, formatDate } = localizer;
   const calendar = useWorkCalendar();
   const record = useMemo(() => createDraftRecord(draft, days), [draft, days]);
   const { balance, refundDays } = useBalanceAfter(record);
-  const isRecounted = useMemo(
-    () => countDraftDays(calendar, draft) === days,
-    [calendar, draft, days],
-  );
+  const records = useUserData(({ leaveRecords }) => leaveRecords);
+  const currentDays = useMemo(() => countDraftDays(calendar, draft), [calendar, draft]);
+  const isRecounted = currentDays === days;
   const deductions = useMemo(() => listDraftDeductions(calendar, draft), [calendar, draft]);
 
   const isHistory = balance !== null && isHistoryOnly(balance, record);
@@ -81,8 +89,15 @@ export function LeavePreview({ draft, days }: { draft: LeaveDraft; days: number 
     isActiveAnnualLeave(record) &&
     !isHistory &&
     formatOverdraftWarning(localizer, balance, record.start);
+  const isJoined =
+    isActiveAnnualLeave(record) &&
+    !isHalfDayLeave(calendar, record) &&
+    isJoinedAcrossSaturday(calendar, records, record);
+  const recountAction = {
+    label: t('leave.preview.recount', { count: currentDays }),
+    onPress: onRecount,
+  };
   const remarks = [
-    !isRecounted && t('leave.preview.keptDayCount'),
     draft.type !== 'annual' &&
       t(draft.type === 'sick' ? 'leave.preview.calendarDays' : 'leave.preview.notDeducted'),
     refundDays > 0 && t('leave.preview.sickRefund', { count: refundDays }),
@@ -103,6 +118,14 @@ export function LeavePreview({ draft, days }: { draft: LeaveDraft; days: number 
           {isRecounted && deductions.length > 0 && <DeductionList deductions={deductions} />}
         </DividedList>
       </Card>
+      {!isRecounted && (
+        <Notice
+          tone="info"
+          message={t('leave.preview.keptDayCount')}
+          action={currentDays > 0 ? recountAction : undefined}
+        />
+      )}
+      {isJoined && <Notice tone="info" message={t('leave.joinedAcrossSaturday')} />}
       {remarks.map((remark) => (
         <Footnote key={remark}>{remark}</Footnote>
       ))}

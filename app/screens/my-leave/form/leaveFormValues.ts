@@ -29,6 +29,7 @@ export function createLeaveFormSchema(localizer: Localizer) {
       start: z.string(),
       end: z.string(),
       isHalfDay: z.boolean(),
+      shouldRecount: z.boolean(),
       hours: z.string(),
       status: z.enum(LEAVE_STATUSES),
       note: allowBlank(createTextSchema(localizer, LIMITS.noteLength)),
@@ -52,6 +53,7 @@ export function createNewFormValues(calendar: WorkCalendar, today: IsoDate): Lea
     start: date,
     end: date,
     isHalfDay: false,
+    shouldRecount: false,
     hours: '',
     status: 'planned',
     note: '',
@@ -69,6 +71,7 @@ export function toFormValues(
     start: record.start,
     end: record.end,
     isHalfDay: isHalfDayLeave(calendar, record),
+    shouldRecount: false,
     hours: record.hours === null ? '' : formatNumber(record.hours),
     status: record.status,
     note: record.note ?? '',
@@ -89,6 +92,7 @@ export function toLeaveDraft(
     ...range,
     hours: isHourly ? parseDecimal(values.hours) : null,
     isHalfDay: values.isHalfDay,
+    shouldRecount: values.shouldRecount,
     status: resolveDraftStatus(values.status, range, today),
   };
 }

@@ -53,13 +53,13 @@ export function useLeaveForm(recordId: string | undefined) {
   });
 
   // The note is not watched, so typing it recalculates nothing.
-  const [type, start, end, hours, isHalfDay, status] = useWatch({
+  const [type, start, end, hours, isHalfDay, shouldRecount, status] = useWatch({
     control,
-    name: ['type', 'start', 'end', 'hours', 'isHalfDay', 'status'],
+    name: ['type', 'start', 'end', 'hours', 'isHalfDay', 'shouldRecount', 'status'],
   });
   const draft = useMemo(
-    () => toLeaveDraft(id, { type, start, end, hours, isHalfDay, status }, today),
-    [id, type, start, end, hours, isHalfDay, status, today],
+    () => toLeaveDraft(id, { type, start, end, hours, isHalfDay, shouldRecount, status }, today),
+    [id, type, start, end, hours, isHalfDay, shouldRecount, status, today],
   );
   const result = useMemo(
     () => evaluateLeaveDraft(calendar, records, draft),
@@ -120,6 +120,7 @@ export function useLeaveForm(recordId: string | undefined) {
     isAtLimit,
     draft,
     result,
+    recountDays: () => setValue('shouldRecount', true, { shouldDirty: true }),
     saveRecord,
     deleteRecord,
   };

@@ -47,7 +47,11 @@ export function OptimizerHeader({
               value={year}
               onChange={(selectedYear) => updateSettings({ year: selectedYear })}
             />
-            <OptionsButton settings={settings} updateSettings={updateSettings} />
+            <OptionsButton
+              showsSchoolBreaks={view === 'ranking'}
+              settings={settings}
+              updateSettings={updateSettings}
+            />
           </>
         }
       />

@@ -17,10 +17,12 @@ const DATE_LISTS = [
 interface OptionsButtonProps {
   settings: OptimizerSettings;
   updateSettings: UpdateSettings;
+  /** The preference orders the ranked list and has no effect on the year plan. */
+  showsSchoolBreaks: boolean;
 }
 
 /** The header button and the sheet of options that it opens. */
-export function OptionsButton({ settings, updateSettings }: OptionsButtonProps) {
+export function OptionsButton({ settings, updateSettings, showsSchoolBreaks }: OptionsButtonProps) {
   const { t } = useLocalizer();
   const navigation = useNavigation();
   const [isOpen, setIsOpen] = useState(false);
@@ -49,14 +51,16 @@ export function OptionsButton({ settings, updateSettings }: OptionsButtonProps) 
             value={settings.bridgesEves}
             onChange={(bridgesEves) => updateSettings({ bridgesEves })}
           />
-          <SwitchRow
-            icon="school-outline"
-            accent="violet"
-            title={t('optimizer.options.schoolBreaks')}
-            subtitle={t('optimizer.options.schoolBreaksHint')}
-            value={settings.prefersSchoolBreaks}
-            onChange={(prefersSchoolBreaks) => updateSettings({ prefersSchoolBreaks })}
-          />
+          {showsSchoolBreaks && (
+            <SwitchRow
+              icon="school-outline"
+              accent="violet"
+              title={t('optimizer.options.schoolBreaks')}
+              subtitle={t('optimizer.options.schoolBreaksHint')}
+              value={settings.prefersSchoolBreaks}
+              onChange={(prefersSchoolBreaks) => updateSettings({ prefersSchoolBreaks })}
+            />
+          )}
           <ListRow
             icon="briefcase-outline"
             title={t('optimizer.options.employer')}

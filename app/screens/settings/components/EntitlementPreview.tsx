@@ -15,9 +15,13 @@ export function EntitlementPreview({ hireDate, birthDate }: EmploymentDates) {
   const contractualLeaveDays = useUserData(
     (userData) => userData.employerPolicy.contractualLeaveDays,
   );
+  // Saving another hire date clears the earlier contracts.
+  const earlierContracts = useUserData(({ profile, leaveTracking }) =>
+    profile.hireDate === hireDate ? leaveTracking.earlierContracts : undefined,
+  );
   if (hireDate === null || findEmploymentDateError({ hireDate, birthDate }, today)) return null;
 
-  const employment = { hireDate, birthDate, contractualLeaveDays };
+  const employment = { hireDate, birthDate, contractualLeaveDays, earlierContracts };
   const serviceYears = countServiceYears(hireDate, today);
   const nextAccrual = getAccrual(employment, serviceYears + 1);
   const isFirstYear = serviceYears === 0;

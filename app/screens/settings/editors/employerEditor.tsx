@@ -7,6 +7,7 @@ import { RowGroup } from '../../../components/RowGroup';
 import { Text } from '../../../components/Text';
 import { useLocalizer } from '../../../context/LocalizerContext';
 import type { EmployerPolicy } from '../../../domain/calendar/employerPolicy';
+import { trackContractChange } from '../../../domain/leave/leaveTracking';
 import { LIMITS } from '../../../domain/limits';
 import { allowBlank, createNumberSchema } from '../../../i18n/fieldSchemas';
 import { employerPolicySchema } from '../../../store/schemas/profileSchemas';
@@ -65,5 +66,8 @@ export const employerEditor: Editor<EmployerValues, EmployerPolicy> = {
     employerPolicySchema.extend({
       contractualLeaveDays: allowBlank(createNumberSchema(localizer, CONTRACTUAL_DAYS_RANGE)),
     }),
-  applyValues: (employerPolicy) => ({ employerPolicy }),
+  applyValues: (employerPolicy, { userData, today }) => ({
+    employerPolicy,
+    leaveTracking: trackContractChange(userData, employerPolicy.contractualLeaveDays, today),
+  }),
 };

@@ -2,6 +2,7 @@ import { useController } from 'react-hook-form';
 import { z } from 'zod';
 import { Card } from '../../../components/Card';
 import { RadioList } from '../../../components/RadioList';
+import { RowGroup } from '../../../components/RowGroup';
 import { useLocalizer } from '../../../context/LocalizerContext';
 import {
   createPresetSchedule,
@@ -32,6 +33,7 @@ interface ScheduleDraft {
 interface ScheduleValues<Schedule> {
   schedule: Schedule;
   countsSaturdayAsLeave: boolean;
+  worksOnPublicHolidays: boolean;
 }
 
 function toSchedule({ kind, weekPattern, rotation }: ScheduleDraft): WorkSchedule {
@@ -84,9 +86,10 @@ function ScheduleFields() {
       )}
       {/* A fully worked Saturday costs a day under either rule. */}
       {kind !== 'saturdayFull' && (
-        <Card padding="rows">
+        <RowGroup>
+          {kind === 'rotating' && <PolicySwitch name="worksOnPublicHolidays" />}
           <PolicySwitch name="countsSaturdayAsLeave" />
-        </Card>
+        </RowGroup>
       )}
     </>
   );
@@ -105,6 +108,7 @@ export const scheduleEditor: Editor<ScheduleValues<ScheduleDraft>, ScheduleValue
         rotation: schedule.type === 'rotating' ? schedule : createRotation('fourOnTwoOff', today),
       },
       countsSaturdayAsLeave: employerPolicy.countsSaturdayAsLeave,
+      worksOnPublicHolidays: employerPolicy.worksOnPublicHolidays,
     };
   },
   createSchema: ({ localizer: { t } }) =>
@@ -114,9 +118,15 @@ export const scheduleEditor: Editor<ScheduleValues<ScheduleDraft>, ScheduleValue
         .transform(toSchedule)
         .refine(hasWorkingDay, t('settings.schedule.noWorkingDay')),
       countsSaturdayAsLeave: z.boolean(),
+      worksOnPublicHolidays: z.boolean(),
     }),
-  applyValues: ({ schedule, countsSaturdayAsLeave }, { userData }) => ({
+  applyValues: ({ schedule, countsSaturdayAsLeave, worksOnPublicHolidays }, { userData }) => ({
     profile: { ...userData.profile, schedule },
-    employerPolicy: { ...userData.employerPolicy, countsSaturdayAsLeave },
+    employerPolicy: {
+      ...userData.employerPolicy,
+      countsSaturdayAsLeave,
+      // Other schedules hide this switch.
+      ...(schedule.type === 'rotating' && { worksOnPublicHolidays }),
+    },
   }),
 };

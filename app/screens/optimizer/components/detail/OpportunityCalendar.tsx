@@ -36,12 +36,19 @@ const LEGEND_ORDER = [
 const CALENDAR_THEME = { calendarBackground: 'transparent', weekVerticalMargin: 0 };
 const CALENDAR_STYLE = { paddingLeft: 0, paddingRight: 0, marginHorizontal: -2 };
 
+/** Other leave can delay the return by months. The calendar then ends with the run. */
+const MAXIMUM_RETURN_DELAY_DAYS = 14;
+
 type Appearances = ReadonlyMap<IsoDate, DayAppearance>;
 
 const [AppearancesContext, useAppearances] =
   createRequiredContext<Appearances>('AppearancesContext');
 
-/** Covers the whole weeks from the start of the run to the return date. Only the run is marked. */
+function getLastShownDate({ end }: Opportunity, returnDate: IsoDate): IsoDate {
+  return returnDate <= addDays(end, MAXIMUM_RETURN_DELAY_DAYS) ? returnDate : end;
+}
+
+/** Covers the whole weeks from the start of the run to the last shown date. Only the run is marked. */
 function createAppearances(
   calendar: WorkCalendar,
   opportunity: Opportunity,
@@ -49,7 +56,7 @@ function createAppearances(
 ): Appearances {
   const weeks = {
     start: getWeekStart(opportunity.start),
-    end: addDays(getWeekStart(returnDate), DAYS_PER_WEEK - 1),
+    end: addDays(getWeekStart(getLastShownDate(opportunity, returnDate)), DAYS_PER_WEEK - 1),
   };
   return new Map(
     categorizeDays(calendar, weeks, opportunity.leaveRange).map(({ date, category }) => {
@@ -113,7 +120,8 @@ export function OpportunityCalendar({
 }: OpportunityCalendarProps) {
   const { t } = useLocalizer();
   const appearances = createAppearances(calendar, opportunity, returnDate);
-  const months = new Set(listDates({ start: opportunity.start, end: returnDate }).map(toIsoMonth));
+  const end = getLastShownDate(opportunity, returnDate);
+  const months = new Set(listDates({ start: opportunity.start, end }).map(toIsoMonth));
   const usedAppearances = new Set(appearances.values());
   const legendItems = LEGEND_ORDER.filter((appearance) => usedAppearances.has(appearance)).map(
     (appearance) => ({

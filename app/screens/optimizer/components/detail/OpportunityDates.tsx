@@ -2,8 +2,10 @@ import { Notice } from '../../../../components/Notice';
 import { RowGroup } from '../../../../components/RowGroup';
 import { ValueRow } from '../../../../components/ValueRow';
 import { useLocalizer } from '../../../../context/LocalizerContext';
+import { useUserData } from '../../../../context/StoreContext';
 import { useToday } from '../../../../context/TodayContext';
 import type { WorkCalendar } from '../../../../domain/calendar/workCalendar';
+import { isJoinedAcrossSaturday } from '../../../../domain/leave/adjacentLeave';
 import {
   categorizeDays,
   groupIntoSegments,
@@ -28,6 +30,7 @@ export function OpportunityDates({
 }: OpportunityDatesProps) {
   const { t, formatDate, formatDateRange } = useLocalizer();
   const today = useToday();
+  const records = useUserData(({ leaveRecords }) => leaveRecords);
   const currentYear = getYear(today);
   const deadline = getRequestDeadline(leaveRange.start);
   const deadlineText = formatDate(deadline, { currentYear });
@@ -74,6 +77,9 @@ export function OpportunityDates({
       </RowGroup>
       {hasDeadlinePassed && (
         <Notice tone="warning" icon="time" message={t('optimizer.detail.deadlinePassedMessage')} />
+      )}
+      {isJoinedAcrossSaturday(calendar, records, leaveRange) && (
+        <Notice tone="info" message={t('leave.joinedAcrossSaturday')} />
       )}
       {calendar.getDay(toDayIndex(returnDate)).isBooked && (
         <Notice tone="info" message={t('optimizer.detail.returnDateBooked')} />

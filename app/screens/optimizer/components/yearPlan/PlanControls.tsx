@@ -7,14 +7,22 @@ import {
   PLAN_STRATEGIES,
 } from '../../../../domain/optimizer/optimizerSettings';
 import type { UpdateSettings } from '../../hooks/useOptimizerSettings';
+import { useTenDayLeave } from '../../hooks/useTenDayLeave';
 
 interface PlanControlsProps {
+  year: number;
   settings: OptimizerSettings;
   updateSettings: UpdateSettings;
 }
 
-export function PlanControls({ settings, updateSettings }: PlanControlsProps) {
-  const { t } = useLocalizer();
+export function PlanControls({ year, settings, updateSettings }: PlanControlsProps) {
+  const { t, formatDateRange } = useLocalizer();
+  const tenDayLeave = useTenDayLeave(year);
+  const tenDayHint = tenDayLeave
+    ? t('yearPlan.tenDayLeaveBooked', {
+        dates: formatDateRange(tenDayLeave, { currentYear: year }),
+      })
+    : t('yearPlan.tenDayLeaveHint');
   return (
     <>
       <ChipGroup
@@ -29,7 +37,7 @@ export function PlanControls({ settings, updateSettings }: PlanControlsProps) {
       <Card padding="none" className="px-4">
         <SwitchRow
           title={t('yearPlan.tenDayLeave')}
-          subtitle={t('yearPlan.tenDayLeaveHint')}
+          subtitle={tenDayHint}
           value={settings.requiresTenDayLeave}
           onChange={(requiresTenDayLeave) => updateSettings({ requiresTenDayLeave })}
         />

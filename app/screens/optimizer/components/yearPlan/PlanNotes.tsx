@@ -4,10 +4,10 @@ import { useLocalizer } from '../../../../context/LocalizerContext';
 import { useUserData } from '../../../../context/StoreContext';
 import { isBookingDates } from '../../../../domain/leave/leaveRecord';
 import type { YearPlan } from '../../../../domain/optimizer/yearPlan';
-import { useRemainingLeaveDays } from '../../../../hooks/useLeaveBalance';
 import { getYear } from '../../../../utils/isoDate';
 import type { OptimizerQuery } from '../../hooks/useOptimizerQuery';
 import type { UpdateSettings } from '../../hooks/useOptimizerSettings';
+import { PlanBalanceNotice } from './PlanBalanceNotice';
 
 interface PlanNotesProps {
   plan: YearPlan;
@@ -22,16 +22,12 @@ export function PlanNotes({
   updateSettings,
 }: PlanNotesProps) {
   const { t } = useLocalizer();
-  const remainingDays = useRemainingLeaveDays();
   const hasBookedLeave = useUserData(({ leaveRecords }) =>
     leaveRecords.some(
       (record) => record.end > today && getYear(record.start) === year && isBookingDates(record),
     ),
   );
   const leftoverDays = budgetDays - plan.leaveDays;
-  // A later year has new leave credit, so today's balance does not limit it.
-  const excessDays =
-    remainingDays !== null && year === getYear(today) ? plan.leaveDays - remainingDays : 0;
   const mostDaysOffAction = {
     label: t('yearPlan.tryMostDaysOff'),
     onPress: () => updateSettings({ strategy: 'mostDaysOff' }),
@@ -39,9 +35,7 @@ export function PlanNotes({
 
   return (
     <>
-      {excessDays > 0 && (
-        <Notice tone="warning" message={t('yearPlan.overBalance', { count: excessDays })} />
-      )}
+      <PlanBalanceNotice plan={plan} year={year} />
       {leftoverDays > 0 && (
         <Notice
           tone="info"

@@ -1,12 +1,14 @@
 import { screen } from '@testing-library/react-native';
 import { createLeaveRecord } from '../../../../../dev/sampleProfiles';
+import { listEventDates } from '../../../../../test/leaveActions';
 import {
   getBudgetText,
   listBreakLabels,
   renderOptimizer,
 } from '../../../../../test/optimizerActions';
-import { readStoredUserData } from '../../../../../test/renderApp';
+import { readStoredUserData, restartApp } from '../../../../../test/renderApp';
 import { press, setSwitch } from '../../../../../test/userActions';
+import { createLeaveTracking } from '../../../../domain/leave/leaveTracking';
 import { LIMITS } from '../../../../domain/limits';
 import { addDays } from '../../../../utils/isoDate';
 
@@ -14,6 +16,10 @@ async function renderYearPlan(settings, options) {
   const services = await renderOptimizer(settings, options);
   await press('Year plan', 'tab');
   return services;
+}
+
+function createEmployee(hireDate) {
+  return { profile: { hireDate }, leaveTracking: createLeaveTracking('2027-01-10') };
 }
 
 const queryRamadanBreak = () =>
@@ -40,6 +46,15 @@ describe('plan', () => {
     await setSwitch('Include a 10-day leave', true);
 
     expect(screen.getByText('41')).toBeOnTheScreen();
+  });
+
+  it('has no school holiday option', async () => {
+    await renderYearPlan();
+
+    await press('Options');
+
+    expect(screen.getByText('Bridge eves')).toBeOnTheScreen();
+    expect(screen.queryByText('School holidays')).toBeNull();
   });
 
   it('summarizes the overview for screen readers', async () => {
@@ -80,6 +95,24 @@ describe('plan', () => {
   });
 });
 
+describe('with a booked 10-day leave', () => {
+  const userData = {
+    leaveRecords: [createLeaveRecord({ start: '2027-08-02', end: '2027-08-13', days: 10 })],
+  };
+
+  it('plans without a second one', async () => {
+    await renderYearPlan({ budgetDays: 5, requiresTenDayLeave: true }, { userData });
+
+    expect(screen.getByText('28')).toBeOnTheScreen();
+  });
+
+  it('names that leave under the switch', async () => {
+    await renderYearPlan({}, { userData });
+
+    expect(screen.getByText('Your booked leave meets this: 2–13 August')).toBeOnTheScreen();
+  });
+});
+
 describe('notes', () => {
   it('offers to drop the 10-day leave when no plan fits', async () => {
     await renderYearPlan({ budgetDays: 5, requiresTenDayLeave: true });
@@ -98,12 +131,32 @@ describe('notes', () => {
   it('warns when the plan exceeds the leave balance', async () => {
     const userData = {
       profile: { hireDate: '2024-09-02' },
-      leaveTracking: { enteredOn: '2026-09-05', correctionDays: 0 },
+      leaveTracking: createLeaveTracking('2026-09-05'),
     };
 
     await renderYearPlan({ budgetDays: 20 }, { userData });
 
     expect(screen.getByText('This plan takes 6 days more than you have left.')).toBeOnTheScreen();
+  });
+
+  it('names an accrual that covers the excess', async () => {
+    await renderYearPlan({ budgetDays: 20 }, { userData: createEmployee('2021-03-01') });
+
+    expect(
+      screen.getByText(
+        'This plan takes 6 days more than you have left. 20 new days arrive on 1 March 2027 and cover the difference.',
+      ),
+    ).toBeOnTheScreen();
+  });
+
+  it('says that leave before the first accrual is an advance', async () => {
+    await renderYearPlan({}, { userData: createEmployee('2026-09-01') });
+
+    expect(
+      screen.getByText(
+        'Your first leave arrives on 1 September 2027. Earlier leave counts as an advance.',
+      ),
+    ).toBeOnTheScreen();
   });
 
   it('says that the plan comes on top of booked leave', async () => {
@@ -182,6 +235,14 @@ describe('adding the plan', () => {
     ).toBeOnTheScreen();
   });
 
+  it('does not name an accrual that comes after the excess', async () => {
+    await renderYearPlan({}, { userData: createEmployee('2026-09-01') });
+
+    await press('Add all to My Leave');
+
+    expect(screen.getByText(/Your balance goes 14 days below zero\.$/)).toBeOnTheScreen();
+  });
+
   it('keeps showing the added breaks', async () => {
     await renderYearPlan({ budgetDays: 1 });
 
@@ -215,6 +276,48 @@ describe('adding the plan', () => {
     await renderYearPlan({ budgetDays: 2, strategy: 'longBreaks' });
 
     await press('Add all to My Leave');
+    await press('Make another plan');
+
+    expect(getBudgetText()).toBe('0.5');
+  });
+});
+
+describe('after a restart with the whole balance booked', () => {
+  async function addPlanAndRestart() {
+    const services = await renderYearPlan({}, { userData: createEmployee('2024-09-02') });
+    await press('Add all to My Leave');
+    await restartApp(services, { route: 'Optimizer' });
+    await press('Year plan', 'tab');
+    return services;
+  }
+
+  it('shows the bookings as the added plan', async () => {
+    await addPlanAndRestart();
+
+    expect(screen.getByText('Your plan is set')).toBeOnTheScreen();
+  });
+
+  it('opens the story of the bookings', async () => {
+    await addPlanAndRestart();
+
+    await press('Share the plan as an image');
+
+    expect(
+      screen.getByLabelText('Image preview: My 2027 holiday plan, 14 leave days for 45 days off'),
+    ).toBeOnTheScreen();
+  });
+
+  it('saves the bookings to the calendar', async () => {
+    const services = await addPlanAndRestart();
+
+    await press('Save to Calendar');
+
+    expect(listEventDates(services)).toContain('2027-03-06/2027-03-14');
+  });
+
+  it('returns to planning on request', async () => {
+    await addPlanAndRestart();
+
     await press('Make another plan');
 
     expect(getBudgetText()).toBe('0.5');

@@ -7,6 +7,7 @@ import { optimizeYearPlan, type YearPlan } from '../../../../domain/optimizer/ye
 import type { OptimizerQuery } from '../../hooks/useOptimizerQuery';
 import type { UpdateSettings } from '../../hooks/useOptimizerSettings';
 import { usePlanExclusions } from '../../hooks/usePlanExclusions';
+import { useTenDayLeave } from '../../hooks/useTenDayLeave';
 import { BreakRow } from './BreakRow';
 import { ExcludedRanges } from './ExcludedRanges';
 import { NoPlanState } from './NoPlanState';
@@ -23,13 +24,18 @@ interface YearPlanViewProps {
 }
 
 export function YearPlanView({
-  query,
+  query: requestedQuery,
   controls,
   addedPlan,
   updateSettings,
   onAdd,
 }: YearPlanViewProps) {
   const { t } = useLocalizer();
+  const hasTenDayLeave = useTenDayLeave(requestedQuery.year) !== undefined;
+  const query = useMemo(
+    () => (hasTenDayLeave ? { ...requestedQuery, requiresTenDayLeave: false } : requestedQuery),
+    [hasTenDayLeave, requestedQuery],
+  );
   const plan = useMemo(
     () => addedPlan ?? optimizeYearPlan(query.calendar, query),
     [addedPlan, query],
