@@ -3,7 +3,7 @@ export const payments = {
   add: 'Hatırlatıcı ekle',
   limitReached: 'En fazla %{count} hatırlatıcı ekleyebilirsin. Yenisi için önce birini sil.',
   kinds: { card: 'Kredi kartı', loan: 'Kredi', rent: 'Kira', bill: 'Fatura' },
-  statuses: { paid: 'Ödendi', paused: 'Duraklatıldı', ended: 'Bitti' },
+  statuses: { paid: 'Ödendi', paused: 'Askıda', ended: 'Bitti' },
   monthlyDay: 'Her ayın %{day}. günü',
   lastInstalment: 'Son taksit: %{month}',
   footnote:
