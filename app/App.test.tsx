@@ -3,9 +3,11 @@ import { createTestServices } from '../test/createTestServices';
 import { createUserData, flushPromises, renderApp } from '../test/renderApp';
 import { press } from '../test/userActions';
 import { App } from './App';
-import { HomeScreen } from './screens/home/HomeScreen';
+import { GreetingHeader } from './screens/home/components/GreetingHeader';
 
-jest.mock('./screens/home/HomeScreen', () => ({ HomeScreen: jest.fn(() => null) }));
+jest.mock('./screens/home/components/GreetingHeader', () => ({
+  GreetingHeader: jest.fn(() => null),
+}));
 
 test('keeps the splash screen while the data is loading', async () => {
   const services = createTestServices();
@@ -22,11 +24,11 @@ test('hides the splash screen once the data has loaded', async () => {
 
 test('a retry recovers from a screen that throws', async () => {
   jest.spyOn(console, 'error').mockImplementation();
-  HomeScreen.mockImplementation(() => {
+  GreetingHeader.mockImplementation(() => {
     throw new Error('Render failure for the test.');
   });
   await renderApp({ userData: createUserData() });
-  HomeScreen.mockImplementation(() => null);
+  GreetingHeader.mockImplementation(() => null);
   await press('Try again');
   expect(screen.getByLabelText('My Leave')).toBeOnTheScreen();
 });

@@ -11,7 +11,7 @@ import { ToastHost } from './components/ToastHost';
 import { LocalizerProvider } from './context/LocalizerContext';
 import { RateContext } from './context/RateContext';
 import { ServicesContext, useServices } from './context/ServicesContext';
-import { StoreContext, useAppState } from './context/StoreContext';
+import { StoreProvider, useAppState } from './context/StoreContext';
 import { ThemeProvider, useTheme } from './context/ThemeContext';
 import { TodayProvider } from './context/TodayContext';
 import { useAppFonts } from './hooks/useAppFonts';
@@ -65,7 +65,7 @@ export function App({ services, initialNavigationState }: AppProps) {
 
   return (
     <ServicesContext value={services}>
-      <StoreContext value={store}>
+      <StoreProvider store={store}>
         <RateContext value={rateStore}>
           <GestureHandlerRootView>
             <SafeAreaProvider>
@@ -81,7 +81,7 @@ export function App({ services, initialNavigationState }: AppProps) {
             </SafeAreaProvider>
           </GestureHandlerRootView>
         </RateContext>
-      </StoreContext>
+      </StoreProvider>
     </ServicesContext>
   );
 }

@@ -1,5 +1,6 @@
 import { ActivityIndicator } from 'react-native';
 import { useTheme } from '../context/ThemeContext';
+import { useExclusiveAction } from '../hooks/useExclusiveAction';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -16,6 +17,7 @@ const VARIANTS = {
 
 export interface ButtonProps {
   label: string;
+  /** The button shows a spinner while a returned promise is pending. */
   onPress(): unknown;
   variant?: keyof typeof VARIANTS;
   size?: 'large' | 'small';
@@ -37,20 +39,22 @@ export function Button({
   className = '',
 }: ButtonProps) {
   const { colors } = useTheme();
+  const [handlePress, isPending] = useExclusiveAction(onPress);
+  const isBusy = isLoading || isPending;
   const { backgroundClass, color } = VARIANTS[variant];
   const sizeClasses =
     size === 'large' ? 'min-h-[52px] rounded-2xl px-5' : 'min-h-11 rounded-xl px-3';
   return (
     <Touchable
       aria-label={label}
-      aria-busy={isLoading}
+      aria-busy={isBusy}
       disabled={isDisabled || isLoading}
       hasHaptic
-      onPress={onPress}
+      onPress={handlePress}
       className={`flex-row items-center justify-center gap-2 py-2 ${sizeClasses} ${backgroundClass} ${isDisabled ? 'opacity-50' : ''} ${className}`}
     >
-      {isLoading && <ActivityIndicator aria-hidden color={colors[color]} />}
-      {icon && !isLoading && <Icon name={icon} color={color} size={size === 'large' ? 20 : 18} />}
+      {isBusy && <ActivityIndicator aria-hidden color={colors[color]} />}
+      {icon && !isBusy && <Icon name={icon} color={color} size={size === 'large' ? 20 : 18} />}
       <Text
         variant={size === 'large' ? 'heading' : 'body'}
         weight="semibold"

@@ -84,7 +84,7 @@ export function ListScreen<Item>({
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         initialNumToRender={8}
-        windowSize={7}
+        windowSize={5}
         contentContainerStyle={contentStyle}
         {...listProps}
       />

@@ -10,6 +10,7 @@ import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLocalizer } from '../context/LocalizerContext';
 import { useAndroidBack } from '../hooks/useAndroidBack';
+import { hideToast } from '../hooks/useToast';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -71,6 +72,8 @@ export function Sheet({ isOpen, title, onClose, children }: SheetProps) {
   useEffect(() => {
     if (!isOpen) return modalRef.current?.dismiss();
     Keyboard.dismiss();
+    // A toast would cover the sheet's buttons.
+    hideToast();
     modalRef.current?.present();
   }, [isOpen]);
 

@@ -30,6 +30,12 @@ describe('an opportunity', () => {
     },
   );
 
+  test('has a return date after booked leave in its notes', async () => {
+    const { calendar } = await renderRamadanOpportunity({ records: [{ start: '2027-03-15' }] });
+    await press(SAVE_TO_CALENDAR);
+    expect([...calendar.events.values()][0].notes).toMatch(/Back at work: Tuesday, 16 March 2027$/);
+  });
+
   test('saved twice has one event', async () => {
     const services = await renderRamadanOpportunity();
     await press(SAVE_TO_CALENDAR);

@@ -23,3 +23,7 @@ export function useToast(): (content: ToastContent) => void {
     AccessibilityInfo.announceForAccessibility(content.message);
   }, []);
 }
+
+export function hideToast(): void {
+  Toast.hide();
+}

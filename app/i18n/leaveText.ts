@@ -1,8 +1,9 @@
 import type { WorkCalendar } from '../domain/calendar/workCalendar';
+import { findReturnDate } from '../domain/leave/adjacentLeave';
 import { isExcessCoveredByAccrual, type LeaveBalance } from '../domain/leave/leaveBalance';
 import type { LeaveRecord } from '../domain/leave/leaveRecord';
 import { type EventLeave, getEventRange, isRunOfDaysOff } from '../domain/leave/savedCalendarEvent';
-import { addDays, type IsoDate } from '../utils/isoDate';
+import { type IsoDate } from '../utils/isoDate';
 import type { Localizer } from './localizer';
 
 /** `3 saat` for hourly leave, otherwise `1,5 gün`. */
@@ -38,6 +39,7 @@ export function formatOverdraftWarning(
 export function describeLeaveEvent(
   localizer: Localizer,
   calendar: WorkCalendar,
+  records: readonly LeaveRecord[],
   leave: EventLeave,
 ) {
   const { t, formatDate, formatDateRange } = localizer;
@@ -49,7 +51,7 @@ export function describeLeaveEvent(
     }),
   ];
   if (isRunOfDaysOff(calendar, leave)) {
-    const date = formatDate(addDays(range.end, 1), { showsWeekday: true });
+    const date = formatDate(findReturnDate(calendar, records, range.end), { showsWeekday: true });
     lines.push(t('calendarEvents.returnLine', { date }));
   }
   return { ...range, title: t(`leave.types.${leave.type}`), notes: lines.join('\n') };

@@ -21,7 +21,6 @@ import { MinimumWageHistoryScreen } from '../screens/premium/MinimumWageHistoryS
 import { PayPeriodSummaryScreen } from '../screens/premium/PayPeriodSummaryScreen';
 import { PaywallScreen } from '../screens/premium/PaywallScreen';
 import { PersonalInflationScreen } from '../screens/premium/PersonalInflationScreen';
-import { PremiumGate } from '../screens/premium/PremiumGate';
 import { PurchasingPowerScreen } from '../screens/premium/PurchasingPowerScreen';
 import { SalaryEntryFormScreen } from '../screens/salary/SalaryEntryFormScreen';
 import { SalaryHistoryScreen } from '../screens/salary/SalaryHistoryScreen';
@@ -37,6 +36,7 @@ import { SalarySettingsScreen } from '../screens/settings/SalarySettingsScreen';
 import { ScheduleSettingsScreen } from '../screens/settings/ScheduleSettingsScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { MainTabs } from './MainTabs';
+import { renderPremiumLayout, renderStackLayout } from './screenLayouts';
 
 const Stack = createStackNavigator<RootStackParamList>();
 
@@ -54,35 +54,40 @@ export function RootStack() {
       {isOnboarded ? (
         <>
           <Stack.Screen name="Tabs" component={MainTabs} />
-          <Stack.Screen name="OpportunityDetail" component={OpportunityDetailScreen} />
-          <Stack.Screen name="StoryImage" component={StoryImageScreen} />
-          <Stack.Screen name="LeaveForm" component={LeaveFormScreen} />
-          <Stack.Screen name="BalanceExplanation" component={BalanceExplanationScreen} />
-          <Stack.Screen name="BalanceCorrection" component={BalanceCorrectionScreen} />
-          <Stack.Screen name="LetterSelection" component={LetterSelectionScreen} />
-          <Stack.Screen name="LetterPreview" component={LetterPreviewScreen} />
-          <Stack.Screen name="SalaryHistory" component={SalaryHistoryScreen} />
-          <Stack.Screen name="SalaryEntryForm" component={SalaryEntryFormScreen} />
-          <Stack.Screen name="GrossNet" component={GrossNetScreen} />
-          <Stack.Screen name="RaiseVsInflation" component={RaiseVsInflationScreen} />
-          <Stack.Screen name="Severance" component={SeveranceScreen} />
-          <Stack.Screen name="RentIncrease" component={RentIncreaseScreen} />
-          <Stack.Screen name="Payments" component={PaymentsScreen} />
-          <Stack.Screen name="ReminderForm" component={ReminderFormScreen} />
-          <Stack.Screen name="CardDayPlanner" component={CardDayPlannerScreen} />
-          <Stack.Screen name="Paywall" component={PaywallScreen} />
-          <Stack.Screen name="Settings" component={SettingsScreen} />
-          <Stack.Screen name="ProfileSettings" component={ProfileSettingsScreen} />
-          <Stack.Screen name="EmploymentDatesSettings" component={EmploymentDatesSettingsScreen} />
-          <Stack.Screen name="ScheduleSettings" component={ScheduleSettingsScreen} />
-          <Stack.Screen name="PaydaySettings" component={PaydaySettingsScreen} />
-          <Stack.Screen name="SalarySettings" component={SalarySettingsScreen} />
-          <Stack.Screen name="EmployerSettings" component={EmployerSettingsScreen} />
-          <Stack.Screen name="MarkedDates" component={MarkedDatesScreen} />
-          <Stack.Screen name="ReferenceData" component={ReferenceDataScreen} />
-          <Stack.Screen name="Privacy" component={PrivacyScreen} />
-          <Stack.Screen name="About" component={AboutScreen} />
-          <Stack.Group screenLayout={({ children }) => <PremiumGate>{children}</PremiumGate>}>
+          <Stack.Group screenLayout={renderStackLayout}>
+            <Stack.Screen name="OpportunityDetail" component={OpportunityDetailScreen} />
+            <Stack.Screen name="StoryImage" component={StoryImageScreen} />
+            <Stack.Screen name="LeaveForm" component={LeaveFormScreen} />
+            <Stack.Screen name="BalanceExplanation" component={BalanceExplanationScreen} />
+            <Stack.Screen name="BalanceCorrection" component={BalanceCorrectionScreen} />
+            <Stack.Screen name="LetterSelection" component={LetterSelectionScreen} />
+            <Stack.Screen name="LetterPreview" component={LetterPreviewScreen} />
+            <Stack.Screen name="SalaryHistory" component={SalaryHistoryScreen} />
+            <Stack.Screen name="SalaryEntryForm" component={SalaryEntryFormScreen} />
+            <Stack.Screen name="GrossNet" component={GrossNetScreen} />
+            <Stack.Screen name="RaiseVsInflation" component={RaiseVsInflationScreen} />
+            <Stack.Screen name="Severance" component={SeveranceScreen} />
+            <Stack.Screen name="RentIncrease" component={RentIncreaseScreen} />
+            <Stack.Screen name="Payments" component={PaymentsScreen} />
+            <Stack.Screen name="ReminderForm" component={ReminderFormScreen} />
+            <Stack.Screen name="CardDayPlanner" component={CardDayPlannerScreen} />
+            <Stack.Screen name="Paywall" component={PaywallScreen} />
+            <Stack.Screen name="Settings" component={SettingsScreen} />
+            <Stack.Screen name="ProfileSettings" component={ProfileSettingsScreen} />
+            <Stack.Screen
+              name="EmploymentDatesSettings"
+              component={EmploymentDatesSettingsScreen}
+            />
+            <Stack.Screen name="ScheduleSettings" component={ScheduleSettingsScreen} />
+            <Stack.Screen name="PaydaySettings" component={PaydaySettingsScreen} />
+            <Stack.Screen name="SalarySettings" component={SalarySettingsScreen} />
+            <Stack.Screen name="EmployerSettings" component={EmployerSettingsScreen} />
+            <Stack.Screen name="MarkedDates" component={MarkedDatesScreen} />
+            <Stack.Screen name="ReferenceData" component={ReferenceDataScreen} />
+            <Stack.Screen name="Privacy" component={PrivacyScreen} />
+            <Stack.Screen name="About" component={AboutScreen} />
+          </Stack.Group>
+          <Stack.Group screenLayout={renderPremiumLayout}>
             <Stack.Screen name="PayPeriodSummary" component={PayPeriodSummaryScreen} />
             <Stack.Screen name="PurchasingPower" component={PurchasingPowerScreen} />
             <Stack.Screen name="PersonalInflation" component={PersonalInflationScreen} />

@@ -41,7 +41,8 @@ export function createLeaveEventWriter({
   const enqueue = queues.get(store) ?? createTaskQueue();
   queues.set(store, enqueue);
 
-  const describeEvent = (leave: EventLeave) => describeLeaveEvent(localizer, workCalendar, leave);
+  const describeEvent = (leave: EventLeave) =>
+    describeLeaveEvent(localizer, workCalendar, store.getState().userData.leaveRecords, leave);
 
   /** Queues `task` and passes it the event that `leave` has when its turn comes. */
   function runTask(

@@ -12,6 +12,14 @@ const PROFILES: Record<string, () => UserData> = {
   large: createLargeProfile,
 };
 
+/** A write takes one frame, because a phone's storage is asynchronous and the screen paints meanwhile. */
+class PreviewStorage extends MemoryStorage {
+  override async setItem(key: string, value: string) {
+    await new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
+    return super.setItem(key, value);
+  }
+}
+
 function createStorageControl(storage: MemoryStorage): DevControl {
   return {
     name: 'storage',
@@ -38,7 +46,7 @@ export function createPreviewStorage(parameters: URLSearchParams): {
 
   const profile = PROFILES[parameters.get('profile') ?? '']?.() ?? INITIAL_USER_DATA;
   const theme = THEME_PREFERENCES.find((name) => name === parameters.get('theme')) ?? 'system';
-  const storage = new MemoryStorage();
+  const storage = new PreviewStorage();
   storage.values.set(
     USER_DATA_KEY,
     serializeUserData({

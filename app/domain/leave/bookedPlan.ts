@@ -3,12 +3,9 @@ import type { WorkCalendar } from '../calendar/workCalendar';
 import { createCandidates, createOpportunity } from '../optimizer/candidates';
 import { toDayInterval } from '../optimizer/leaveSlots';
 import type { Opportunity } from '../optimizer/opportunity';
-import { createYearPlan, type YearPlan } from '../optimizer/yearPlan';
+import { createYearPlan, UNINTERRUPTED_LEAVE_DAYS, type YearPlan } from '../optimizer/yearPlan';
 import { isHalfDayLeave } from './leaveDraft';
 import { groupLeaveRecords, isActiveAnnualLeave, type LeaveRecord } from './leaveRecord';
-
-/** Law 4857 art. 56: when leave is split, one part is at least this long. */
-const UNINTERRUPTED_LEAVE_DAYS = 10;
 
 function listAnnualLeave(records: readonly LeaveRecord[], year: number): LeaveRecord[] {
   return records.filter((record) => isActiveAnnualLeave(record) && getYear(record.start) === year);

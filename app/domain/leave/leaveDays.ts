@@ -50,11 +50,6 @@ export function findRunEdge(calendar: WorkCalendar, dayIndex: number, step: 1 | 
   return edgeIndex;
 }
 
-/** Returns the first day at work after `lastLeaveDate`. */
-export function getReturnDate(calendar: WorkCalendar, lastLeaveDate: IsoDate): IsoDate {
-  return fromDayIndex(findRunEdge(calendar, toDayIndex(lastLeaveDate), 1) + 1);
-}
-
 /** Extends `leaveRange` over the days off before and after it. */
 export function getDaysOffRange(calendar: WorkCalendar, leaveRange: DateRange): DateRange {
   return {

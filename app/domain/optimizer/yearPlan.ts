@@ -23,7 +23,7 @@ import { createPlanTable, type RunCondition, type Transition } from './planTable
 const LONG_BREAK_DAYS = 9;
 
 /** Law 4857 art. 56: when leave is split, one part is at least this long. */
-const UNINTERRUPTED_LEAVE_DAYS = 10;
+export const UNINTERRUPTED_LEAVE_DAYS = 10;
 
 export interface YearPlan {
   daysOff: number;

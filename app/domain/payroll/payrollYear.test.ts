@@ -79,3 +79,7 @@ test('the net minimum wage without its kuruş is no shortfall', () => {
   const payrollYear = calculateYear({ year: 2027, basis: 'net', monthlyKurus: 36_521_00 });
   expect(payrollYear.minimumWageShortfall).toBeNull();
 });
+
+test('lists no bracket change for the minimum wage, which pays no income tax', () => {
+  expect(calculateYear({ monthlyKurus: 42_966_00 }).bracketChanges).toEqual([]);
+});

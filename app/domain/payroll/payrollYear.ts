@@ -36,6 +36,8 @@ export interface PayrollYear {
   payslips: Payslip[];
   /** The payslips whose tax bracket is above the previous month's. */
   bracketChanges: Payslip[];
+  /** Exemptions cancel the income tax of every month, so no bracket change is listed. */
+  isTaxExempt: boolean;
   /** The first month whose pay is below the minimum wage, with that wage on the input's basis. */
   minimumWageShortfall: { month: number; minimumWageKurus: number } | null;
 }
@@ -69,12 +71,14 @@ export function calculatePayrollYear(input: PayrollYearInput): PayrollYear {
     (payslip) =>
       tariff.getMinimumWage(payslip.month)[amountKey] - payslip[amountKey] >= KURUS_PER_LIRA,
   );
+  const isTaxExempt = payslips.every(({ incomeTaxKurus }) => incomeTaxKurus === 0);
   return {
     tariff,
+    isTaxExempt,
     payslips,
     bracketChanges: payslips.filter(
       ({ bracketPercent }, index) =>
-        bracketPercent > (payslips[index - 1]?.bracketPercent ?? lowestPercent),
+        !isTaxExempt && bracketPercent > (payslips[index - 1]?.bracketPercent ?? lowestPercent),
     ),
     minimumWageShortfall: underpaidPayslip
       ? {

@@ -73,6 +73,7 @@ export const calculators: Translation<typeof source> = {
       net: 'Net salary by month. Lowest %{minimum}, highest %{maximum}.',
     },
     bracketChanges: 'New tax bracket: %{changes}',
+    taxExempt: 'No income tax is deducted all year.',
     noBracketChange: 'You stay in the first tax bracket all year.',
     belowMinimumWageTitle: 'Below the minimum wage',
     belowMinimumWage: {

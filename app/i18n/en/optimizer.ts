@@ -85,7 +85,6 @@ export const optimizer: Translation<typeof source> = {
     deadlinePassed: '%{date} (passed)',
     deadlinePassedMessage:
       'Annual leave is requested in writing at least a month ahead. Your employer may still agree, so send your letter soon.',
-    returnDateBooked: 'You have other leave booked on the return date, so you go back after that.',
     schoolBreak: 'School holiday',
     add: 'Add to My Leave',
     added: 'In My Leave',

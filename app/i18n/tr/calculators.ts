@@ -70,6 +70,7 @@ export const calculators = {
       net: 'Aylara göre net maaş. En düşük %{minimum}, en yüksek %{maximum}.',
     },
     bracketChanges: 'Yeni vergi dilimi: %{changes}',
+    taxExempt: 'Yıl boyunca gelir vergisi kesilmiyor.',
     noBracketChange: 'Yıl boyunca ilk vergi diliminde kalıyorsun.',
     belowMinimumWageTitle: 'Asgari ücretin altında',
     belowMinimumWage: {

@@ -71,7 +71,6 @@ export const optimizer = {
     deadlinePassed: '%{date} (geçti)',
     deadlinePassedMessage:
       'Yıllık izin en az bir ay önceden yazılı istenir. Süre geçse de işverenin kabul edebilir; dilekçeni bekletme.',
-    returnDateBooked: 'Dönüş gününde kayıtlı başka bir iznin var; işe ondan sonra dönersin.',
     schoolBreak: 'Okul tatili',
     add: 'İzinlerime ekle',
     added: 'İzinlerinde kayıtlı',

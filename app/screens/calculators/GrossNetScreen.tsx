@@ -11,13 +11,13 @@ import { useLocalizer } from '../../context/LocalizerContext';
 import { useToday } from '../../context/TodayContext';
 import type { PayBasis } from '../../domain/payroll/payrollYear';
 import { FIRST_TARIFF_YEAR, getTariff } from '../../domain/payroll/tariff';
+import { useCalculatorSchemas } from '../../hooks/useCalculatorSchemas';
+import { useParsedField } from '../../hooks/useParsedField';
 import { getYear } from '../../utils/isoDate';
 import { MissingTariffCard } from './components/MissingTariffCard';
 import { PayrollOptionsPanel, type PayrollSelection } from './gross-net/PayrollOptionsPanel';
 import { PayrollResults } from './gross-net/PayrollResults';
 import { usePayChanges } from './gross-net/usePayChanges';
-import { useCalculatorSchemas } from './hooks/useCalculatorSchemas';
-import { useParsedField } from './hooks/useParsedField';
 import { useSalaryDefaults } from './hooks/useSalaryDefaults';
 import { useTariffOverrides } from './hooks/useTariffOverrides';
 

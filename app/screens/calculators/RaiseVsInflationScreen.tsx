@@ -15,10 +15,10 @@ import {
   getPeriodInflation,
   type RaisePeriod,
 } from '../../domain/inflation/raiseVsInflation';
+import { useCalculatorSchemas } from '../../hooks/useCalculatorSchemas';
+import { hasFieldError, useParsedField } from '../../hooks/useParsedField';
 import { type IsoMonth, shiftMonth } from '../../utils/isoDate';
 import { ResultCard } from './components/ResultCard';
-import { useCalculatorSchemas } from './hooks/useCalculatorSchemas';
-import { hasFieldError, useParsedField } from './hooks/useParsedField';
 import { describeRaise } from './raise/describeRaise';
 import { RaiseComparisonCard } from './raise/RaiseComparisonCard';
 import { RaisePeriodFields } from './raise/RaisePeriodFields';

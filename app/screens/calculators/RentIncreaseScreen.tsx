@@ -20,10 +20,10 @@ import {
   listLatestRentRates,
 } from '../../domain/inflation/rentIncrease';
 import type { UserData } from '../../domain/userData';
+import { useCalculatorSchemas } from '../../hooks/useCalculatorSchemas';
+import { hasFieldError, useParsedField } from '../../hooks/useParsedField';
 import { shiftMonth, toIsoMonth } from '../../utils/isoDate';
 import { ResultCard } from './components/ResultCard';
-import { useCalculatorSchemas } from './hooks/useCalculatorSchemas';
-import { hasFieldError, useParsedField } from './hooks/useParsedField';
 import { describeMissingRate, describeRentIncrease } from './rent/describeRent';
 import { RentBreakdownCard } from './rent/RentBreakdownCard';
 

@@ -9,6 +9,7 @@ import { LeaveRecordList } from '../../components/LeaveRecordList';
 import { TabHeader } from '../../components/ScreenHeader';
 import { useLocalizer } from '../../context/LocalizerContext';
 import { useUserData } from '../../context/StoreContext';
+import { isHistoryOnly } from '../../domain/leave/leaveBalance';
 import { LEAVE_TYPES } from '../../domain/leave/leaveRecord';
 import { useLeaveBalance } from '../../hooks/useLeaveBalance';
 import { BalanceCard } from './components/BalanceCard';
@@ -89,7 +90,13 @@ export function MyLeaveScreen() {
       ListHeaderComponent={summary}
       ListEmptyComponent={emptyState}
       records={matchingRecords}
-      renderRow={(record) => <LeaveRecordRow record={record} balance={balance} />}
+      renderRow={(record) => (
+        <LeaveRecordRow
+          record={record}
+          refundDays={balance?.sickRefunds.get(record.id)}
+          isHistoryOnly={balance !== null && isHistoryOnly(balance, record)}
+        />
+      )}
     />
   );
 }

@@ -47,6 +47,14 @@ describe('calendar', () => {
     expect(listDayLabels()).toEqual(RAMADAN_DAY_LABELS);
   });
 
+  it('ends with the break when other leave delays the return by months', async () => {
+    const record = createLeaveRecord({ type: 'unpaid', start: '2027-03-15', end: '2027-09-30' });
+
+    await renderDetail({ userData: { leaveRecords: [record] } });
+
+    expect(screen.getAllByRole('heading', { name: /2027$/ })).toHaveLength(1);
+  });
+
   it('shows each month of the break in the user’s language', async () => {
     await renderDetail({
       opportunity: findSampleOpportunity('2027-08-28', '2027-09-05'),
@@ -92,12 +100,12 @@ describe('dates', () => {
     expect(screen.getByText(/the Saturday between may be deducted too/)).toBeOnTheScreen();
   });
 
-  it('says when other leave is booked on the return date', async () => {
+  it('shows a return date after booked leave', async () => {
     await renderDetail({
       userData: { leaveRecords: [createLeaveRecord({ start: '2027-03-15' })] },
     });
 
-    expect(screen.getByText(/other leave booked on the return date/)).toBeOnTheScreen();
+    expect(screen.getByText('Tuesday, 16 March')).toBeOnTheScreen();
   });
 });
 

@@ -4,7 +4,8 @@ import { QuickActions } from '../../components/QuickActions';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { useLocalizer } from '../../context/LocalizerContext';
-import { getReturnDate } from '../../domain/leave/leaveDays';
+import { useUserData } from '../../context/StoreContext';
+import { findReturnDate } from '../../domain/leave/adjacentLeave';
 import { useCalendarSaving } from '../../hooks/useCalendarSaving';
 import { useWorkCalendar } from '../../hooks/useWorkCalendar';
 import type { ScreenProps } from '../../routes';
@@ -18,11 +19,12 @@ export function OpportunityDetailScreen({ navigation, route }: ScreenProps<'Oppo
   const { opportunity } = route.params;
   const localizer = useLocalizer();
   const calendar = useWorkCalendar();
+  const records = useUserData(({ leaveRecords }) => leaveRecords);
   const opportunities = useMemo(() => [opportunity], [opportunity]);
   const calendarSaving = useCalendarSaving(opportunities);
   const { t } = localizer;
   const { leaveRange } = opportunity;
-  const returnDate = getReturnDate(calendar, leaveRange.end);
+  const returnDate = findReturnDate(calendar, records, leaveRange.end);
 
   return (
     <Screen

@@ -1,5 +1,5 @@
-import { useCalculatorSchemas } from '../calculators/hooks/useCalculatorSchemas';
-import { type ParsedField, useParsedField } from '../calculators/hooks/useParsedField';
+import { useCalculatorSchemas } from '../../hooks/useCalculatorSchemas';
+import { type ParsedField, useParsedField } from '../../hooks/useParsedField';
 
 export type TypedInflation = ParsedField<number>;
 

@@ -29,6 +29,7 @@ export function MonthResultCard({ hasPayChanges, ...selectionProps }: MonthResul
     (payslip) => `${getMonthName(payslip.month)}\u00A0${formatPercent(payslip.bracketPercent)}`,
   );
   const bracketColor = bracketChanges.length > 0 ? 'amber-strong' : 'muted';
+  const steadyNoteKey = payrollYear.isTaxExempt ? 'taxExempt' : 'noBracketChange';
 
   return (
     <Card>
@@ -69,7 +70,7 @@ export function MonthResultCard({ hasPayChanges, ...selectionProps }: MonthResul
         <Text variant="caption" weight="medium" color={bracketColor} className="flex-1">
           {changeTexts.length > 0
             ? t('calculators.grossNet.bracketChanges', { changes: changeTexts.join(' · ') })
-            : t('calculators.grossNet.noBracketChange')}
+            : t(`calculators.grossNet.${steadyNoteKey}`)}
         </Text>
       </View>
     </Card>

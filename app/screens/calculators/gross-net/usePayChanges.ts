@@ -1,7 +1,7 @@
 import { useMemo, useRef, useState } from 'react';
 import type { PayBasis, PayChange } from '../../../domain/payroll/payrollYear';
+import { useCalculatorSchemas } from '../../../hooks/useCalculatorSchemas';
 import { parseField } from '../../../i18n/fieldSchemas';
-import { useCalculatorSchemas } from '../hooks/useCalculatorSchemas';
 
 /** Mid-year raises come in July and bonuses in December. */
 const DEFAULT_MONTHS = { raise: 7, bonus: 12 };

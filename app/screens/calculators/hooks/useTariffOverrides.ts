@@ -7,9 +7,9 @@ import {
   LATEST_TARIFF_YEAR,
   type TariffOverrides,
 } from '../../../domain/payroll/tariff';
+import { useCalculatorSchemas } from '../../../hooks/useCalculatorSchemas';
+import { type ParsedField, useParsedField } from '../../../hooks/useParsedField';
 import { parseField } from '../../../i18n/fieldSchemas';
-import { useCalculatorSchemas } from './useCalculatorSchemas';
-import { type ParsedField, useParsedField } from './useParsedField';
 
 type TariffField = ParsedField<number>['props'] & { label: string; hint: string };
 

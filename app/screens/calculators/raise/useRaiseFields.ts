@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { useLocalizer } from '../../../context/LocalizerContext';
 import type { Raise } from '../../../domain/inflation/raiseVsInflation';
 import { calculatePercentChange, increaseByPercent } from '../../../domain/kurusArithmetic';
-import { useCalculatorSchemas } from '../hooks/useCalculatorSchemas';
-import { hasFieldError, type ParsedField, useParsedField } from '../hooks/useParsedField';
+import { useCalculatorSchemas } from '../../../hooks/useCalculatorSchemas';
+import { hasFieldError, type ParsedField, useParsedField } from '../../../hooks/useParsedField';
 
 type RaiseSource = 'amount' | 'percent';
 

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { LEAVE_TYPE_ICONS } from '../../../components/leaveTypeIcons';
 import { ListRow } from '../../../components/ListRow';
@@ -6,20 +7,24 @@ import { Pill } from '../../../components/Pill';
 import { Text } from '../../../components/Text';
 import { useLocalizer } from '../../../context/LocalizerContext';
 import { useToday } from '../../../context/TodayContext';
-import { isHistoryOnly, type LeaveBalance } from '../../../domain/leave/leaveBalance';
 import { getLeaveStatus, type LeaveRecord } from '../../../domain/leave/leaveRecord';
 import { formatLeaveLength } from '../../../i18n/leaveText';
 import { getYear } from '../../../utils/isoDate';
 
 const STATUS_ACCENTS = { planned: 'amber', taken: 'green', cancelled: 'gray' } as const;
 
-export function LeaveRecordRow({
-  record,
-  balance,
-}: {
+interface LeaveRecordRowProps {
   record: LeaveRecord;
-  balance: LeaveBalance | null;
-}) {
+  /** The days of this record that sick leave gives back. */
+  refundDays: number | undefined;
+  isHistoryOnly: boolean;
+}
+
+export const LeaveRecordRow = memo(function LeaveRecordRow({
+  record,
+  refundDays,
+  isHistoryOnly,
+}: LeaveRecordRowProps) {
   const localizer = useLocalizer();
   const { t, formatDateRange } = localizer;
   const navigation = useNavigation();
@@ -27,14 +32,13 @@ export function LeaveRecordRow({
   const status = getLeaveStatus(record, today);
   const isCancelled = status === 'cancelled';
   const { icon, accent } = LEAVE_TYPE_ICONS[record.type];
-  const refundDays = balance?.sickRefunds.get(record.id);
 
   const subtitleLines = [formatDateRange(record, { currentYear: getYear(today) })];
   if (record.hours !== null) subtitleLines.push(t('common.dayCount', { count: record.days }));
   if (record.excuseReason && record.excuseReason !== 'other')
     subtitleLines.push(t(`leave.excuseReasons.${record.excuseReason}`));
   if (refundDays) subtitleLines.push(t('leave.list.sickRefund', { count: refundDays }));
-  if (balance && isHistoryOnly(balance, record)) subtitleLines.push(t('leave.list.historyOnly'));
+  if (isHistoryOnly) subtitleLines.push(t('leave.list.historyOnly'));
 
   return (
     <ListRow
@@ -57,4 +61,4 @@ export function LeaveRecordRow({
       }
     />
   );
-}
+});

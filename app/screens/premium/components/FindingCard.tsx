@@ -1,4 +1,5 @@
 import type { PropsWithChildren } from 'react';
+import { View } from 'react-native';
 import { Figure } from '../../../components/Figure';
 import { HeroCard } from '../../../components/HeroCard';
 import { Text } from '../../../components/Text';
@@ -19,9 +20,11 @@ export function FindingCard({ period, figure, sentence, children }: FindingCardP
         {period}
       </Text>
       <Figure value={figure} color="on-brand" />
-      <Text weight="semibold" color="on-brand" aria-live="polite" className="pt-1">
-        {sentence}
-      </Text>
+      <View aria-live="polite" className="pt-1">
+        <Text weight="semibold" color="on-brand">
+          {sentence}
+        </Text>
+      </View>
       {children}
     </HeroCard>
   );

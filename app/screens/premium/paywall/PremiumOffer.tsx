@@ -31,7 +31,8 @@ function LoadingPlans() {
   return (
     <Card className="min-h-[220px] items-center justify-center gap-3">
       <ActivityIndicator
-        aria-label={t('premium.loadingPlans')}
+        accessible
+        accessibilityLabel={t('premium.loadingPlans')}
         size="large"
         color={colors.primary}
       />

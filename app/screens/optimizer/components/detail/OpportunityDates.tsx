@@ -12,7 +12,7 @@ import {
   isLeaveCategory,
 } from '../../../../domain/optimizer/dayCategory';
 import { getRequestDeadline, type Opportunity } from '../../../../domain/optimizer/opportunity';
-import { getYear, type IsoDate, toDayIndex } from '../../../../utils/isoDate';
+import { getYear, type IsoDate } from '../../../../utils/isoDate';
 
 /** With more segments, the first and last leave date are easier to read than the list. */
 const MAXIMUM_SEGMENT_COUNT = 3;
@@ -80,9 +80,6 @@ export function OpportunityDates({
       )}
       {isJoinedAcrossSaturday(calendar, records, leaveRange) && (
         <Notice tone="info" message={t('leave.joinedAcrossSaturday')} />
-      )}
-      {calendar.getDay(toDayIndex(returnDate)).isBooked && (
-        <Notice tone="info" message={t('optimizer.detail.returnDateBooked')} />
       )}
     </>
   );
