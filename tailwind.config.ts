@@ -5,13 +5,31 @@ const colors = Object.fromEntries(
   Object.keys(PALETTES.light).map((name) => [name, `var(${toColorVariable(name)})`]),
 );
 
+const DISABLED_PLUGINS = [
+  // Android needs one font family per weight, so `font-bold` selects a family.
+  'fontWeight',
+  // A phone has no browser reset, so the preview has none either.
+  'preflight',
+  // The app uses none of these, and each sets custom properties on every element of the preview.
+  'backdropFilter',
+  'borderSpacing',
+  'boxShadow',
+  'contain',
+  'filter',
+  'fontVariantNumeric',
+  'gradientColorStops',
+  'ringWidth',
+  'scrollSnapType',
+  'touchAction',
+  'transform',
+];
+
 export default {
   content: { relative: true, files: ['./app/**/*.{ts,tsx}'] },
   // eslint-disable-next-line @typescript-eslint/no-require-imports -- The preset has no ES module typings.
   presets: [require('nativewind/preset')],
   darkMode: 'class',
-  // Android needs one font family per weight, so `font-bold` selects a family.
-  corePlugins: { fontWeight: false },
+  corePlugins: Object.fromEntries(DISABLED_PLUGINS.map((name) => [name, false])),
   theme: {
     colors: { ...colors, transparent: 'transparent' },
     extend: {

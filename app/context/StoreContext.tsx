@@ -1,4 +1,4 @@
-import { type PropsWithChildren, useDeferredValue, useMemo } from 'react';
+import { type PropsWithChildren, useLayoutEffect, useState } from 'react';
 import { createStore, useStore } from 'zustand';
 import type { UserData } from '../domain/userData';
 import type { AppState, AppStore } from '../store/appStore';
@@ -7,7 +7,7 @@ import { createRequiredContext } from './createRequiredContext';
 const [StoreContext, useAppStore] = createRequiredContext<AppStore>('StoreContext');
 export { useAppStore };
 
-/** The store that components render from: the app's store, or a screen's snapshot of it. */
+/** The store that components render from: the app's store, or a tab's mirror of it. */
 const [RenderedStoreContext, useRenderedStore] =
   createRequiredContext<AppStore>('RenderedStoreContext');
 
@@ -19,19 +19,39 @@ export function StoreProvider({ store, children }: PropsWithChildren<{ store: Ap
   );
 }
 
+/** Longer than the transition that follows a save. */
+const HIDDEN_UPDATE_DELAY_MS = 700;
+
 /**
- * React renders a store update synchronously in every subscriber. While `isDeferred`, the subscribers
- * below this provider follow at a low priority instead, so a save does not wait for hidden screens.
+ * React renders a store update synchronously in every subscriber. The subscribers below this provider
+ * follow after a delay while `isHidden`, so a save does not wait for screens that nobody sees.
  */
-export function StoreSnapshotProvider({
-  isDeferred,
+export function StoreMirrorProvider({
+  isHidden,
   children,
-}: PropsWithChildren<{ isDeferred: boolean }>) {
-  const latestState = useStore(useAppStore());
-  const deferredState = useDeferredValue(latestState);
-  const state = isDeferred ? deferredState : latestState;
-  const snapshot = useMemo(() => createStore(() => state), [state]);
-  return <RenderedStoreContext value={snapshot}>{children}</RenderedStoreContext>;
+}: PropsWithChildren<{ isHidden: boolean }>) {
+  const store = useAppStore();
+  const [mirror] = useState(() => createStore(store.getState));
+
+  useLayoutEffect(() => {
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    const copyState = () => mirror.setState(store.getState(), true);
+
+    function scheduleCopy() {
+      clearTimeout(timer);
+      if (isHidden) timer = setTimeout(copyState, HIDDEN_UPDATE_DELAY_MS);
+      else copyState();
+    }
+
+    scheduleCopy();
+    const unsubscribe = store.subscribe(scheduleCopy);
+    return () => {
+      clearTimeout(timer);
+      unsubscribe();
+    };
+  }, [store, mirror, isHidden]);
+
+  return <RenderedStoreContext value={mirror}>{children}</RenderedStoreContext>;
 }
 
 /** `selector` returns a stored value or a primitive; derive anything else with `useMemo`. */

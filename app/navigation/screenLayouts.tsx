@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { type PropsWithChildren, type ReactElement, useDeferredValue } from 'react';
 import { View } from 'react-native';
-import { StoreSnapshotProvider } from '../context/StoreContext';
+import { StoreMirrorProvider } from '../context/StoreContext';
 import { PremiumGate } from '../screens/premium/PremiumGate';
 
 interface LayoutProps {
@@ -18,7 +18,7 @@ function DeferredMount({ children }: PropsWithChildren) {
 }
 
 function DeferredWhileHidden({ children }: PropsWithChildren) {
-  return <StoreSnapshotProvider isDeferred={!useIsFocused()}>{children}</StoreSnapshotProvider>;
+  return <StoreMirrorProvider isHidden={!useIsFocused()}>{children}</StoreMirrorProvider>;
 }
 
 /** Home is the first paint, so it mounts at once. */

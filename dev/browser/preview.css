@@ -2,9 +2,3 @@
 div:has(> input[role='switch']) > div:nth-child(2) {
   background-color: #fff !important;
 }
-
-/* Tailwind's base style overrides `placeholderTextColor` in a browser. */
-input::placeholder,
-textarea::placeholder {
-  color: var(--color-muted) !important;
-}
