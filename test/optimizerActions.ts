@@ -1,6 +1,8 @@
 import { screen } from '@testing-library/react-native';
+import { createLeaveTracking } from '../app/domain/leave/leaveTracking';
 import { DEFAULT_OPTIMIZER_SETTINGS } from '../app/domain/optimizer/optimizerSettings';
 import { createUserData, renderApp } from './renderApp';
+import { press } from './userActions';
 
 /** Opens the optimizer tab. `settings` replace the default optimizer settings. */
 export function renderOptimizer(settings = {}, { userData = {}, ...options } = {}) {
@@ -22,3 +24,16 @@ export function listBreakLabels() {
     .getAllByRole('button', { name: /, [\d.]+ leave days? for \d+ days off/ })
     .map(({ props }) => props.accessibilityLabel);
 }
+
+export async function renderYearPlan(settings, options) {
+  const services = await renderOptimizer(settings, options);
+  await press('Year plan', 'tab');
+  return services;
+}
+
+export function createEmployee(hireDate) {
+  return { profile: { hireDate }, leaveTracking: createLeaveTracking('2027-01-10') };
+}
+
+export const queryRamadanBreak = () =>
+  screen.queryByRole('button', { name: /^Ramadan Feast, 6–14 March/ });

@@ -17,6 +17,10 @@ export interface LeaveSlot {
   halfDaysThrough: number;
   /** An unavailable slot takes no leave, so no run contains it. */
   isAvailable: boolean;
+  /** Whether extending a run backwards to this slot adds more days off than leave days. */
+  isGainingStart: boolean;
+  /** Whether extending a run forwards to this slot adds more days off than leave days. */
+  isGainingEnd: boolean;
 }
 
 /** Day indexes; both are inclusive. */
@@ -88,8 +92,20 @@ export function createLeaveSlots(
       halfDaysBefore,
       halfDaysThrough: halfDayTotal,
       isAvailable: !day.isBlocked && !day.isBooked && (bridgesEves || !day.isEve),
+      isGainingStart: true,
+      isGainingEnd: true,
     };
     slot.isAvailable &&= !excludedRuns.some((run) => isRunOverlapping(slot, slot, run));
+
+    const previous = slots[slots.length - 1];
+    if (previous) {
+      previous.isGainingStart =
+        toHalfDays(slot.runStartIndex - previous.runStartIndex) >
+        slot.halfDaysBefore - previous.halfDaysBefore;
+      slot.isGainingEnd =
+        toHalfDays(slot.runEndIndex - previous.runEndIndex) >
+        slot.halfDaysThrough - previous.halfDaysThrough;
+    }
     slots.push(slot);
   }
   return slots;

@@ -1,25 +1,11 @@
 import type { Candidates, Run } from './candidates';
-import {
-  type DayInterval,
-  getRunDaysOff,
-  getRunHalfDays,
-  type LeaveSlot,
-  toHalfDays,
-} from './leaveSlots';
+import { type DayInterval, getRunDaysOff, getRunHalfDays, type LeaveSlot } from './leaveSlots';
 
 /** Runs of equal cost and length, in date order. */
 export type RunOption = Run[];
 
 /** Returns the days on which a run that starts at `first` may end; `null` rules `first` out. */
 type GetAllowedEnds = (first: LeaveSlot) => DayInterval | null;
-
-/** Whether starting on `first` instead of `next` adds more days off than leave days. */
-function isGainingStart(first: LeaveSlot, next: LeaveSlot): boolean {
-  return (
-    toHalfDays(next.runStartIndex - first.runStartIndex) >
-    next.halfDaysBefore - first.halfDaysBefore
-  );
-}
 
 /**
  * Returns, by rising cost, the runs within the budget that gain the most free days
@@ -35,17 +21,19 @@ function findOptions(
   slots.forEach((first, firstIndex) => {
     const allowedEnds = getAllowedEnds(first);
     if (!allowedEnds) return;
-    // Skips the longer runs from `first` when the cheaper ones from `next` gain as much.
+    // A run is dominated, and skipped, when it gains no more than an allowed run one slot shorter.
     const next = slots[firstIndex + 1];
-    const isDominated = next && !isGainingStart(first, next) && getAllowedEnds(next) !== null;
+    const isDominated = next && !first.isGainingStart && getAllowedEnds(next) !== null;
     const finalIndex = isDominated ? firstIndex : slots.length - 1;
+    let hasShorterRun = false;
 
     for (let lastIndex = firstIndex; lastIndex <= finalIndex; lastIndex++) {
       const last = slots[lastIndex];
       if (!last?.isAvailable || last.runEndIndex > allowedEnds.endIndex) return;
+      if (hasShorterRun ? !last.isGainingEnd : last.runEndIndex < allowedEnds.startIndex) continue;
+      hasShorterRun = true;
       const halfDays = getRunHalfDays(first, last);
       if (halfDays > budgetHalfDays) return;
-      if (last.runEndIndex < allowedEnds.startIndex) continue;
 
       const daysOff = getRunDaysOff(first, last);
       const best = bestByCost[halfDays];

@@ -43,7 +43,7 @@ test('marks leave from before tracking began', async () => {
   expect(screen.getByText('3 August 2026 Not in your balance')).toBeOnTheScreen();
 });
 
-test('shows the sick days that annual leave got back', async () => {
+test('shows the sick days that are refunded to annual leave', async () => {
   await renderWithLeave({
     records: [{ start: '2026-11-16', end: '2026-11-20', days: 5 }, SICK_LEAVE],
   });
