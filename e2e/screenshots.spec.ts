@@ -43,7 +43,8 @@ for (const scene of SCENES) {
       for (const { width, height } of VIEWPORTS) {
         await captureThemes({ width, height }, `${width}`);
         const fullHeight = Math.min(height + (await measureOverflow(page)), MAXIMUM_FULL_HEIGHT);
-        await captureThemes({ width, height: fullHeight }, `${width}-full`);
+        if (fullHeight > height)
+          await captureThemes({ width, height: fullHeight }, `${width}-full`);
       }
     });
   }

@@ -15,5 +15,5 @@ function findChromium(): string {
 }
 
 export function getLaunchOptions() {
-  return { executablePath: findChromium(), args: ['--disable-quic'] };
+  return { executablePath: findChromium(), args: ['--disable-gpu', '--disable-quic'] };
 }

@@ -13,7 +13,7 @@ export interface Scene {
 }
 
 const SCENE_DIRECTORY = path.join(__dirname, '../scenes');
-const ANIMATION_DURATION_MS = 400;
+const ANIMATION_DURATION_MS = 300;
 
 export const COLOR_SCHEMES = ['light', 'dark'] as const;
 

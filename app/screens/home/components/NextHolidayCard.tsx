@@ -15,6 +15,8 @@ import { findHolidayBridge } from '../../../domain/optimizer/holidayBridge';
 import { useWorkCalendar } from '../../../hooks/useWorkCalendar';
 import { countDaysBetween, getYear } from '../../../utils/isoDate';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 /** Opens the holiday's best bridge, or the ranked list when it has none. */
 function BridgeButton({ holiday }: { holiday: Holiday }) {
   const { t } = useLocalizer();
@@ -67,6 +69,7 @@ export function NextHolidayCard() {
   }
 
   const daysLeft = countDaysBetween(today, holiday.start);
+  const dates = formatDateRange(holiday, { currentYear: getYear(today) });
   const isToday = daysLeft <= 0;
   return (
     <HeroCard>
@@ -83,8 +86,7 @@ export function NextHolidayCard() {
         />
       )}
       <Text weight="semibold" color="on-brand">
-        {t(`holidays.names.${holiday.id}`)} ·{' '}
-        {formatDateRange(holiday, { currentYear: getYear(today) })}
+        {t(`holidays.names.${holiday.id}`)} · {dates.replaceAll(' ', NO_BREAK_SPACE)}
       </Text>
       <BridgeButton holiday={holiday} />
     </HeroCard>
