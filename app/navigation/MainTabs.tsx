@@ -5,7 +5,7 @@ import { HomeScreen } from '../screens/home/HomeScreen';
 import { MyLeaveScreen } from '../screens/my-leave/MyLeaveScreen';
 import { OptimizerScreen } from '../screens/optimizer/OptimizerScreen';
 import { SalaryScreen } from '../screens/salary/SalaryScreen';
-import { renderHomeLayout, renderTabLayout } from './screenLayouts';
+import { renderTabLayout } from './screenLayouts';
 import { TabBar } from './TabBar';
 
 const Tab = createBottomTabNavigator<TabParamList>();
@@ -24,14 +24,13 @@ export function MainTabs() {
   return (
     <Tab.Navigator
       screenOptions={{ headerShown: false, lazy: isLazy }}
+      screenLayout={renderTabLayout}
       tabBar={(props) => <TabBar {...props} />}
     >
-      <Tab.Screen name="Home" component={HomeScreen} layout={renderHomeLayout} />
-      <Tab.Group screenLayout={renderTabLayout}>
-        <Tab.Screen name="Optimizer" component={OptimizerScreen} />
-        <Tab.Screen name="MyLeave" component={MyLeaveScreen} />
-        <Tab.Screen name="Salary" component={SalaryScreen} />
-      </Tab.Group>
+      <Tab.Screen name="Home" component={HomeScreen} />
+      <Tab.Screen name="Optimizer" component={OptimizerScreen} />
+      <Tab.Screen name="MyLeave" component={MyLeaveScreen} />
+      <Tab.Screen name="Salary" component={SalaryScreen} />
     </Tab.Navigator>
   );
 }

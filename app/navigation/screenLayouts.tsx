@@ -1,5 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
-import { type PropsWithChildren, type ReactElement, useDeferredValue } from 'react';
+import {
+  type PropsWithChildren,
+  type ReactElement,
+  useDeferredValue,
+  useEffect,
+  useState,
+} from 'react';
 import { View } from 'react-native';
 import { StoreMirrorProvider } from '../context/StoreContext';
 import { PremiumGate } from '../screens/premium/PremiumGate';
@@ -8,40 +14,41 @@ interface LayoutProps {
   children: ReactElement;
 }
 
-/**
- * Mounts `children` at a low priority, in slices. A navigation then paints and starts its animation at
- * once, and a tab that loads in the background delays no tap.
- */
-function DeferredMount({ children }: PropsWithChildren) {
-  const isReady = useDeferredValue(true, false);
-  return isReady ? children : <View className="flex-1 bg-background" />;
-}
-
-function DeferredWhileHidden({ children }: PropsWithChildren) {
-  return <StoreMirrorProvider isHidden={!useIsFocused()}>{children}</StoreMirrorProvider>;
-}
-
-/** Home is the first paint, so it mounts at once. */
-export function renderHomeLayout({ children }: LayoutProps) {
-  return <DeferredWhileHidden>{children}</DeferredWhileHidden>;
-}
-
-export function renderTabLayout({ children }: LayoutProps) {
+/** A tab that loads in the background mounts at a low priority, so it delays no tap. */
+function TabLayout({ children }: PropsWithChildren) {
+  const isFocused = useIsFocused();
+  const isLoaded = useDeferredValue(true, isFocused);
   return (
-    <DeferredMount>
-      <DeferredWhileHidden>{children}</DeferredWhileHidden>
-    </DeferredMount>
+    <StoreMirrorProvider isHidden={!isFocused}>
+      {(isLoaded || isFocused) && children}
+    </StoreMirrorProvider>
   );
 }
 
+/** Mounts `children` one frame late, so the push animation starts without waiting for them. */
+function StackLayout({ children }: PropsWithChildren) {
+  const [hasPainted, setHasPainted] = useState(false);
+
+  useEffect(() => {
+    const frame = requestAnimationFrame(() => setHasPainted(true));
+    return () => cancelAnimationFrame(frame);
+  }, []);
+
+  return hasPainted ? children : <View className="flex-1 bg-background" />;
+}
+
+export function renderTabLayout({ children }: LayoutProps) {
+  return <TabLayout>{children}</TabLayout>;
+}
+
 export function renderStackLayout({ children }: LayoutProps) {
-  return <DeferredMount>{children}</DeferredMount>;
+  return <StackLayout>{children}</StackLayout>;
 }
 
 export function renderPremiumLayout({ children }: LayoutProps) {
   return (
-    <DeferredMount>
+    <StackLayout>
       <PremiumGate>{children}</PremiumGate>
-    </DeferredMount>
+    </StackLayout>
   );
 }

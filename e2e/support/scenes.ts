@@ -23,8 +23,12 @@ export const SCENES: Scene[] = readdirSync(SCENE_DIRECTORY).flatMap(
   (fileName) => require(path.join(SCENE_DIRECTORY, fileName)).scenes,
 );
 
-export function waitForAnimations(page: Page) {
-  return page.waitForTimeout(ANIMATION_DURATION_MS);
+/** Also waits for low-priority renders, which end before the page is idle. */
+export async function waitForAnimations(page: Page) {
+  await page.waitForTimeout(ANIMATION_DURATION_MS);
+  await page.evaluate(
+    () => new Promise((resolve) => requestIdleCallback(resolve, { timeout: 5000 })),
+  );
 }
 
 export async function openScene(page: Page, scene: Scene, language: Language) {
