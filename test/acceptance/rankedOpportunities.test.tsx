@@ -1,23 +1,30 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { FlatList } from 'react-native';
 import { listBreakLabels } from '../optimizerActions';
-import { advanceTime, createUserData, renderApp } from '../renderApp';
-import { typeText } from '../userActions';
+import { advanceTime, renderApp } from '../renderApp';
+import { press, typeText } from '../userActions';
 
+const SKIPPED_STEP_COUNT = 3;
 const BATCH_COUNT = 4;
 const BATCH_INTERVAL_MS = 100;
 
 /** A virtualized list renders past its first batch only once it knows its size. */
 async function renderWholeList() {
-  const list = screen.UNSAFE_getByType(FlatList).findByType('RCTScrollView');
+  const list = screen.UNSAFE_getAllByType(FlatList)[0].findByType('RCTScrollView');
   fireEvent(list, 'layout', { nativeEvent: { layout: { width: 390, height: 3000 } } });
   fireEvent(list, 'contentSizeChange', 390, 3000);
   for (let batchIndex = 0; batchIndex < BATCH_COUNT; batchIndex++)
     await advanceTime(BATCH_INTERVAL_MS);
 }
 
+/** Starts from a fresh install. */
 async function enterFourLeaveDays() {
-  await renderApp({ userData: createUserData(), route: 'Optimizer' });
+  await renderApp();
+  await press('Get started');
+  await press('Monday to Friday', 'radio');
+  await press('Continue');
+  for (let stepIndex = 0; stepIndex < SKIPPED_STEP_COUNT; stepIndex++) await press('Skip');
+  await press('Breaks', 'tab');
   await typeText('Leave days', '4');
   await renderWholeList();
 }
