@@ -46,13 +46,16 @@ export async function selectOption(label, optionLabel) {
 }
 
 /** Calls the `AppState` listeners that are still subscribed. */
-export async function moveAppToForeground() {
+async function changeAppState(status) {
   const { calls, results } = AppState.addEventListener.mock;
   const listeners = calls
     .filter(
       ([type], index) => type === 'change' && results[index].value.remove.mock.calls.length === 0,
     )
     .map(([, listener]) => listener);
-  act(() => listeners.forEach((listener) => listener('active')));
+  act(() => listeners.forEach((listener) => listener(status)));
   await flushPromises();
 }
+
+export const moveAppToForeground = () => changeAppState('active');
+export const moveAppToBackground = () => changeAppState('background');

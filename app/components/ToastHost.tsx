@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 import { useLocalizer } from '../context/LocalizerContext';
@@ -13,6 +14,7 @@ import { Touchable } from './Touchable';
 
 /** Clears the tab bar and a screen's footer. */
 const BOTTOM_OFFSET = 88;
+const SLIDE_DURATION_MS = 180;
 
 function ToastMessage({
   props: { message, tone, action },
@@ -60,6 +62,7 @@ const TOAST_CONFIG: ToastConfig = {
 export function ToastHost() {
   const { t } = useLocalizer();
   const insets = useSafeAreaInsets();
+  const isMotionReduced = useReducedMotion();
   const showToast = useToast();
   const saveFailure = useAppState((state) => state.saveFailure);
   const showSaveFailure = useEffectEvent((reason: SaveFailure) =>
@@ -77,6 +80,7 @@ export function ToastHost() {
         config={TOAST_CONFIG}
         position="bottom"
         avoidKeyboard={false}
+        animationConfig={{ type: 'timing', duration: isMotionReduced ? 0 : SLIDE_DURATION_MS }}
         bottomOffset={insets.bottom + BOTTOM_OFFSET}
       />
     </KeyboardStickyView>

@@ -1,4 +1,5 @@
 import './preview.css';
+import { enableScreens } from 'react-native-screens';
 import type { Clock } from '../../app/services/clock/Clock';
 import { deviceClock } from '../../app/services/clock/deviceClock';
 import { toIstanbulInstant } from '../../app/utils/isoDate';
@@ -27,6 +28,8 @@ function createClock(today: string | null): Clock {
 
 /** Builds the stand-ins from the URL parameters that docs/architecture.md lists. */
 export function createBrowserSetup(): DevSetup {
+  // Detaches hidden screens, as on a phone; otherwise a keyboard could focus their controls.
+  enableScreens();
   const parameters = new URLSearchParams(window.location.search);
   const clock = createClock(parameters.get('today'));
   const previewStorage = createPreviewStorage(parameters);

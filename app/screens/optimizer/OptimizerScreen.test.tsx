@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { getBudgetText, listBreakLabels, renderOptimizer } from '../../../test/optimizerActions';
 import { advanceTime, readStoredUserData, restartApp } from '../../../test/renderApp';
-import { press, setSwitch, typeText } from '../../../test/userActions';
+import { moveAppToBackground, press, setSwitch, typeText } from '../../../test/userActions';
 import { createLeaveTracking } from '../../domain/leave/leaveTracking';
 
 const SAVE_DELAY_MS = 500;
@@ -236,4 +236,11 @@ describe('without a holiday card', () => {
 
     expect(getBudgetText()).toBe('1');
   });
+});
+
+test('stores an edited budget at once when the app goes to the background', async () => {
+  const services = await renderOptimizer();
+  await typeText('Leave days', '4');
+  await moveAppToBackground();
+  expect((await readStoredUserData(services)).optimizerSettings.budgetDays).toBe(4);
 });

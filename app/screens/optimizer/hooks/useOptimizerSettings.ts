@@ -1,4 +1,5 @@
 import { useCallback, useEffect, useState } from 'react';
+import { AppState } from 'react-native';
 import { useAppStore, useUpdateUserData, useUserData } from '../../../context/StoreContext';
 import type { OptimizerSettings } from '../../../domain/optimizer/optimizerSettings';
 
@@ -11,8 +12,8 @@ export type UpdateSettings = (
 ) => void;
 
 /**
- * An edit applies at once and is stored after a pause, because storing validates and writes all of the
- * user's data. After a failed write the edit stays in effect and is stored with the next one.
+ * An edit applies at once and is stored after a pause or on leaving the app, because storing
+ * writes all of the user's data. After a failed write the edit stays in effect and is stored with the next one.
  */
 export function useOptimizerSettings(): [OptimizerSettings, UpdateSettings] {
   const store = useAppStore();
@@ -22,11 +23,19 @@ export function useOptimizerSettings(): [OptimizerSettings, UpdateSettings] {
 
   useEffect(() => {
     if (unsavedSettings === null) return;
-    const timer = setTimeout(async () => {
-      const isSaved = await updateUserData(() => ({ optimizerSettings: unsavedSettings }));
-      if (isSaved) setUnsavedSettings((latest) => (latest === unsavedSettings ? null : latest));
-    }, SAVE_DELAY_MS);
-    return () => clearTimeout(timer);
+
+    async function saveSettings(optimizerSettings: OptimizerSettings) {
+      const isSaved = await updateUserData(() => ({ optimizerSettings }));
+      if (isSaved) setUnsavedSettings((latest) => (latest === optimizerSettings ? null : latest));
+    }
+
+    const timer = setTimeout(() => saveSettings(unsavedSettings), SAVE_DELAY_MS);
+    // Timers stop in the background, where the system may end the app.
+    const subscription = AppState.addEventListener('change', () => saveSettings(unsavedSettings));
+    return () => {
+      clearTimeout(timer);
+      subscription.remove();
+    };
   }, [unsavedSettings, updateUserData]);
 
   const updateSettings = useCallback<UpdateSettings>(
