@@ -30,7 +30,7 @@ const productionZone = {
 };
 
 module.exports = defineConfig([
-  globalIgnores(['dist', 'ios', 'android', '**/.expo', 'test-results']),
+  globalIgnores(['**/dist', 'ios', 'android', '**/.expo', 'test-results']),
   expoConfig,
   {
     files: ['**/*.js'],

@@ -27,8 +27,14 @@ export interface Transition {
   acceptsRun: RunCondition;
 }
 
+export interface RequiredRun extends Transition {
+  minimumHalfDays: number;
+}
+
 export interface PlanTable {
   rows: number[][];
+  /** No plan of this table costs less, so the loops start here. */
+  minimumBudget: number;
   transitions: Transition[];
 }
 
@@ -41,6 +47,7 @@ export function getDaysOff({ rows }: PlanTable, slotCount: number, budget: numbe
 function createRunScanner(
   slots: readonly LeaveSlot[],
   budget: number,
+  minimumBudget: number,
   { source, acceptsRun }: Transition,
 ) {
   // Indexed by the budget before the run minus `first.halfDaysBefore`, shifted to be non-negative.
@@ -51,7 +58,7 @@ function createRunScanner(
   function openRun(first: LeaveSlot, sourceRow: number[]) {
     const { runStartIndex } = first;
     const offset = shift - first.halfDaysBefore;
-    for (let spent = 0, length = sourceRow.length; spent < length; spent++) {
+    for (let spent = source.minimumBudget, length = sourceRow.length; spent < length; spent++) {
       const total = (sourceRow[spent] ?? IMPOSSIBLE) - runStartIndex;
       if (total > (openRuns[offset + spent] ?? IMPOSSIBLE)) openRuns[offset + spent] = total;
     }
@@ -60,7 +67,7 @@ function createRunScanner(
   function closeRuns(last: LeaveSlot, row: number[]) {
     const returnIndex = last.runEndIndex + 1;
     const offset = shift - last.halfDaysThrough;
-    for (let spent = 1; spent <= budget; spent++) {
+    for (let spent = minimumBudget; spent <= budget; spent++) {
       const total = (openRuns[offset + spent] ?? IMPOSSIBLE) + returnIndex;
       if (total > (row[spent] ?? IMPOSSIBLE)) row[spent] = total;
     }
@@ -90,13 +97,18 @@ export function createPlanTable(
   slots: readonly LeaveSlot[],
   budget: number,
   acceptsRun: RunCondition,
-  requiredRun?: Transition,
+  requiredRun?: RequiredRun,
 ): PlanTable {
   let row = new Array<number>(budget + 1).fill(requiredRun ? IMPOSSIBLE : 0);
-  const table: PlanTable = { rows: [row], transitions: requiredRun ? [requiredRun] : [] };
+  const minimumBudget = requiredRun?.minimumHalfDays ?? 0;
+  const table: PlanTable = {
+    rows: [row],
+    minimumBudget,
+    transitions: requiredRun ? [requiredRun] : [],
+  };
   table.transitions.push({ source: table, acceptsRun });
   const scanners = table.transitions.map((transition) =>
-    createRunScanner(slots, budget, transition),
+    createRunScanner(slots, budget, minimumBudget, transition),
   );
 
   slots.forEach((slot, slotIndex) => {

@@ -18,7 +18,7 @@ import {
 import type { Opportunity } from './opportunity';
 import type { PlanStrategy } from './optimizerSettings';
 import { selectPlanRuns } from './planRuns';
-import { createPlanTable, type RunCondition, type Transition } from './planTable';
+import { createPlanTable, type RunCondition, type RequiredRun } from './planTable';
 
 const LONG_BREAK_DAYS = 9;
 
@@ -66,11 +66,12 @@ export function optimizeYearPlan(calendar: WorkCalendar, query: YearPlanQuery): 
   const budget = toHalfDays(query.budgetDays);
   const acceptsRun = getRunCondition(candidates, query.strategy);
 
-  let requiredRun: Transition | undefined;
+  let requiredRun: RequiredRun | undefined;
   if (query.requiresTenDayLeave) {
     const requiredHalfDays = toHalfDays(UNINTERRUPTED_LEAVE_DAYS);
     if (budget < requiredHalfDays) return null;
     requiredRun = {
+      minimumHalfDays: requiredHalfDays,
       source: createPlanTable(candidates.slots, budget - requiredHalfDays, acceptsRun),
       acceptsRun: (first, last) =>
         getRunHalfDays(first, last) >= requiredHalfDays && acceptsRun(first, last),
