@@ -23,7 +23,7 @@ function findFinalRun(
       const first = slots[firstIndex];
       if (!first?.isAvailable) break;
       const previousBudget = budget - getRunHalfDays(first, last);
-      if (previousBudget < 0) break;
+      if (previousBudget < source.minimumBudget) break;
       const total = getDaysOff(source, firstIndex - 1, previousBudget) + getRunDaysOff(first, last);
       if (total === daysOff && acceptsRun(first, last)) {
         return {

@@ -43,50 +43,59 @@ export function getDaysOff({ rows }: PlanTable, slotCount: number, budget: numbe
   return rows[Math.max(slotCount, 0)]?.[budget] ?? IMPOSSIBLE;
 }
 
-/** Returns a function that, called for each slot in order, adds the runs ending there to `row`. */
-function createRunScanner(
-  slots: readonly LeaveSlot[],
-  budget: number,
-  minimumBudget: number,
-  { source, acceptsRun }: Transition,
+/** From `sourceStart` to `sourceEnd`, raises `target[index + offset]` to `source[index] + addend`. */
+function mergeMaximums(
+  source: readonly number[],
+  sourceStart: number,
+  sourceEnd: number,
+  addend: number,
+  target: number[],
+  offset: number,
 ) {
+  for (let index = sourceStart; index <= sourceEnd; index++) {
+    const total = (source[index] ?? IMPOSSIBLE) + addend;
+    if (total > (target[index + offset] ?? IMPOSSIBLE)) target[index + offset] = total;
+  }
+}
+
+/** Appends one row for each slot to `table`, which holds `firstRow` only. */
+function fillRows(table: PlanTable, firstRow: number[], slots: readonly LeaveSlot[]) {
+  const budget = firstRow.length - 1;
   // Indexed by the budget before the run minus `first.halfDaysBefore`, shifted to be non-negative.
   const shift = slots[slots.length - 1]?.halfDaysThrough ?? 0;
   const openRuns = new Array<number>(shift + budget + 1).fill(IMPOSSIBLE);
-  let firstIndex = 0;
+  const cursors = table.transitions.map((transition) => ({ ...transition, firstIndex: 0 }));
 
-  function openRun(first: LeaveSlot, sourceRow: number[]) {
-    const { runStartIndex } = first;
-    const offset = shift - first.halfDaysBefore;
-    for (let spent = source.minimumBudget, length = sourceRow.length; spent < length; spent++) {
-      const total = (sourceRow[spent] ?? IMPOSSIBLE) - runStartIndex;
-      if (total > (openRuns[offset + spent] ?? IMPOSSIBLE)) openRuns[offset + spent] = total;
+  /** Folds in each `first` that the cursor's transition accepts for the first time with `last`. */
+  function openRunsTo(last: LeaveSlot, lastIndex: number, cursor: (typeof cursors)[number]) {
+    const { rows, minimumBudget } = cursor.source;
+    for (; cursor.firstIndex <= lastIndex; cursor.firstIndex++) {
+      const first = slots[cursor.firstIndex];
+      const row = rows[cursor.firstIndex === 0 ? 0 : cursor.firstIndex - 1];
+      if (!first || !row || !cursor.acceptsRun(first, last)) return;
+      const offset = shift - first.halfDaysBefore;
+      mergeMaximums(row, minimumBudget, row.length - 1, -first.runStartIndex, openRuns, offset);
     }
   }
 
   function closeRuns(last: LeaveSlot, row: number[]) {
-    const returnIndex = last.runEndIndex + 1;
     const offset = shift - last.halfDaysThrough;
-    for (let spent = minimumBudget; spent <= budget; spent++) {
-      const total = (openRuns[offset + spent] ?? IMPOSSIBLE) + returnIndex;
-      if (total > (row[spent] ?? IMPOSSIBLE)) row[spent] = total;
-    }
+    const start = offset + table.minimumBudget;
+    mergeMaximums(openRuns, start, offset + budget, last.runEndIndex + 1, row, -offset);
   }
 
-  return function scanSlot(last: LeaveSlot, lastIndex: number, row: number[]) {
-    if (!last.isAvailable) {
+  let row = firstRow;
+  slots.forEach((last, lastIndex) => {
+    if (last.isAvailable) {
+      for (const cursor of cursors) openRunsTo(last, lastIndex, cursor);
+      row = row.slice();
+      closeRuns(last, row);
+    } else {
       openRuns.fill(IMPOSSIBLE);
-      firstIndex = lastIndex + 1;
-      return;
+      for (const cursor of cursors) cursor.firstIndex = lastIndex + 1;
     }
-    for (; firstIndex <= lastIndex; firstIndex++) {
-      const first = slots[firstIndex];
-      const sourceRow = source.rows[Math.max(firstIndex - 1, 0)];
-      if (!first || !sourceRow || !acceptsRun(first, last)) break;
-      openRun(first, sourceRow);
-    }
-    closeRuns(last, row);
-  };
+    table.rows.push(row);
+  });
 }
 
 /**
@@ -99,22 +108,13 @@ export function createPlanTable(
   acceptsRun: RunCondition,
   requiredRun?: RequiredRun,
 ): PlanTable {
-  let row = new Array<number>(budget + 1).fill(requiredRun ? IMPOSSIBLE : 0);
-  const minimumBudget = requiredRun?.minimumHalfDays ?? 0;
+  const firstRow = new Array<number>(budget + 1).fill(requiredRun ? IMPOSSIBLE : 0);
   const table: PlanTable = {
-    rows: [row],
-    minimumBudget,
+    rows: [firstRow],
+    minimumBudget: requiredRun?.minimumHalfDays ?? 0,
     transitions: requiredRun ? [requiredRun] : [],
   };
   table.transitions.push({ source: table, acceptsRun });
-  const scanners = table.transitions.map((transition) =>
-    createRunScanner(slots, budget, minimumBudget, transition),
-  );
-
-  slots.forEach((slot, slotIndex) => {
-    row = row.slice();
-    for (const scanSlot of scanners) scanSlot(slot, slotIndex, row);
-    table.rows.push(row);
-  });
+  fillRows(table, firstRow, slots);
   return table;
 }
