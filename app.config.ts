@@ -41,6 +41,7 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
+  experiments: { reactCompiler: true },
   locales: { tr: './locales/tr.json', en: './locales/en.json' },
   ios: {
     bundleIdentifier: 'app.arife',

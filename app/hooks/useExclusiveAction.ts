@@ -13,12 +13,10 @@ export function useExclusiveAction(
     if (!(result instanceof Promise)) return;
     isPendingRef.current = true;
     setIsPending(true);
-    try {
-      await result;
-    } finally {
+    await result.finally(() => {
       isPendingRef.current = false;
       setIsPending(false);
-    }
+    });
   }
 
   return [runAction, isPending];
