@@ -5,11 +5,13 @@ import { createNavigationState } from '../dev/createNavigationState';
 import { createEmptyProfile } from '../dev/sampleProfiles';
 import { createTestServices } from './createTestServices';
 
-const FRAME_DURATION_MS = 50;
+const FRAME_DURATION_MS = 25;
 
 /** Lets pending promises, the renders that follow them and the next few frames finish. */
 export async function flushPromises() {
   await act(() => new Promise((resolve) => setImmediate(resolve)));
+  // A save starts after one frame, and the screen that it opens mounts after the next.
+  await advanceTime(FRAME_DURATION_MS);
   await advanceTime(FRAME_DURATION_MS);
 }
 

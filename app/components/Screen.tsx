@@ -1,5 +1,6 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { type PropsWithChildren, type ReactNode, useContext, useState } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { type PropsWithChildren, type ReactNode, useContext, useRef, useState } from 'react';
 import { FlatList, type FlatListProps, type ScrollViewProps, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -77,10 +78,13 @@ export function ListScreen<Item>({
   ...listProps
 }: FrameProps & FlatListProps<Item>) {
   const contentStyle = useContentStyle(Boolean(footer));
+  const listRef = useRef<FlatList<Item>>(null);
+  useScrollToTop(listRef);
   return (
     <View className="flex-1 bg-background">
       {header}
       <FlatList
+        ref={listRef}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         initialNumToRender={8}

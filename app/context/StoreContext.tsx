@@ -2,6 +2,7 @@ import { type PropsWithChildren, useLayoutEffect, useState } from 'react';
 import { createStore, useStore } from 'zustand';
 import type { UserData } from '../domain/userData';
 import type { AppState, AppStore } from '../store/appStore';
+import { waitForPaint } from '../utils/waitForPaint';
 import { createRequiredContext } from './createRequiredContext';
 
 const [StoreContext, useAppStore] = createRequiredContext<AppStore>('StoreContext');
@@ -63,6 +64,11 @@ export function useUserData<Value>(selector: (userData: UserData) => Value): Val
   return useAppState((state) => selector(state.userData));
 }
 
+/** For a tap. The write serializes all of the user's data, so it starts after the tap's feedback. */
 export function useUpdateUserData(): AppState['updateUserData'] {
-  return useAppStore().getState().updateUserData;
+  const { updateUserData } = useAppStore().getState();
+  return async (update) => {
+    await waitForPaint();
+    return updateUserData(update);
+  };
 }

@@ -1,11 +1,12 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { memo } from 'react';
+import { useState } from 'react';
 import { View } from 'react-native';
 import { Icon } from '../components/Icon';
 import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
 import { useLocalizer } from '../context/LocalizerContext';
 import type { TabParamList } from '../routes';
+import { waitForPaint } from '../utils/waitForPaint';
 
 const TABS = [
   { name: 'Home', textKey: 'home', icon: 'home' },
@@ -17,14 +18,10 @@ const TABS = [
 interface TabButtonProps {
   tab: (typeof TABS)[number];
   isSelected: boolean;
-  navigate(name: keyof TabParamList): void;
+  onSelect(name: keyof TabParamList): void;
 }
 
-const TabButton = memo(function TabButton({
-  tab: { name, textKey, icon },
-  isSelected,
-  navigate,
-}: TabButtonProps) {
+function TabButton({ tab: { name, textKey, icon }, isSelected, onSelect }: TabButtonProps) {
   const { t } = useLocalizer();
   const label = t(`common.tabs.${textKey}`);
   const color = isSelected ? 'primary' : 'muted';
@@ -33,7 +30,7 @@ const TabButton = memo(function TabButton({
       role="tab"
       aria-label={label}
       aria-selected={isSelected}
-      onPress={() => navigate(name)}
+      onPress={() => void onSelect(name)}
       className="min-h-[58px] flex-1 items-center justify-center gap-0.5"
     >
       <Icon name={isSelected ? icon : `${icon}-outline`} size={24} color={color} />
@@ -48,11 +45,24 @@ const TabButton = memo(function TabButton({
       </Text>
     </Touchable>
   );
-});
+}
 
 /** Replaces the library's bar, which renders every tab's icon twice on each switch. */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
-  const selectedName = state.routes[state.index]?.name;
+  const [pressedName, setPressedName] = useState<keyof TabParamList | null>(null);
+  const selectedName = pressedName ?? state.routes[state.index]?.name;
+
+  /** The bar shows the selection first, so a tap does not wait for the screen. */
+  async function selectTab(name: keyof TabParamList) {
+    setPressedName(name);
+    await waitForPaint();
+    const target = navigation.getState().routes.find((route) => route.name === name)?.key;
+    // The list of a tab that is already selected scrolls to its top on this event.
+    navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
+    navigation.navigate(name);
+    setPressedName(null);
+  }
+
   return (
     <View
       role="tablist"
@@ -64,7 +74,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
           key={tab.name}
           tab={tab}
           isSelected={tab.name === selectedName}
-          navigate={navigation.navigate}
+          onSelect={selectTab}
         />
       ))}
     </View>

@@ -1,12 +1,13 @@
-import { toPng } from 'html-to-image';
 import type { ImageCapture } from '../../app/services/imageCapture/ImageCapture';
 
 export const browserImageCapture: ImageCapture = {
-  // In react-native-web, the ref of a view is its DOM element.
-  captureView: (view, { width, height }) =>
-    toPng(view as unknown as HTMLElement, {
+  async captureView(view, { width, height }) {
+    const { toPng } = await import('html-to-image');
+    // In react-native-web, the ref of a view is its DOM element.
+    return toPng(view as unknown as HTMLElement, {
       canvasWidth: width,
       canvasHeight: height,
       pixelRatio: 1,
-    }),
+    });
+  },
 };

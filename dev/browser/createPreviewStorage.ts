@@ -12,14 +12,6 @@ const PROFILES: Record<string, () => UserData> = {
   large: createLargeProfile,
 };
 
-/** A write takes one frame, because a phone's storage is asynchronous and the screen paints meanwhile. */
-class PreviewStorage extends MemoryStorage {
-  override async setItem(key: string, value: string) {
-    await new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
-    return super.setItem(key, value);
-  }
-}
-
 function createStorageControl(storage: MemoryStorage): DevControl {
   return {
     name: 'storage',
@@ -46,7 +38,7 @@ export function createPreviewStorage(parameters: URLSearchParams): {
 
   const profile = PROFILES[parameters.get('profile') ?? '']?.() ?? INITIAL_USER_DATA;
   const theme = THEME_PREFERENCES.find((name) => name === parameters.get('theme')) ?? 'system';
-  const storage = new PreviewStorage();
+  const storage = new MemoryStorage();
   storage.values.set(
     USER_DATA_KEY,
     serializeUserData({

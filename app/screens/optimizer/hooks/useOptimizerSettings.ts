@@ -1,6 +1,6 @@
 import { useCallback, useEffect, useState } from 'react';
 import { AppState } from 'react-native';
-import { useAppStore, useUpdateUserData, useUserData } from '../../../context/StoreContext';
+import { useAppStore, useUserData } from '../../../context/StoreContext';
 import type { OptimizerSettings } from '../../../domain/optimizer/optimizerSettings';
 
 const SAVE_DELAY_MS = 500;
@@ -17,7 +17,6 @@ export type UpdateSettings = (
  */
 export function useOptimizerSettings(): [OptimizerSettings, UpdateSettings] {
   const store = useAppStore();
-  const updateUserData = useUpdateUserData();
   const storedSettings = useUserData((userData) => userData.optimizerSettings);
   const [unsavedSettings, setUnsavedSettings] = useState<OptimizerSettings | null>(null);
 
@@ -25,7 +24,7 @@ export function useOptimizerSettings(): [OptimizerSettings, UpdateSettings] {
     if (unsavedSettings === null) return;
 
     async function saveSettings(optimizerSettings: OptimizerSettings) {
-      const isSaved = await updateUserData(() => ({ optimizerSettings }));
+      const isSaved = await store.getState().updateUserData(() => ({ optimizerSettings }));
       if (isSaved) setUnsavedSettings((latest) => (latest === optimizerSettings ? null : latest));
     }
 
@@ -36,7 +35,7 @@ export function useOptimizerSettings(): [OptimizerSettings, UpdateSettings] {
       clearTimeout(timer);
       subscription.remove();
     };
-  }, [unsavedSettings, updateUserData]);
+  }, [unsavedSettings, store]);
 
   const updateSettings = useCallback<UpdateSettings>(
     (change) =>
