@@ -41,6 +41,14 @@ const COLOR_CLASSES = {
 
 const TABULAR_STYLE: TextStyle = { fontVariant: ['tabular-nums'] };
 
+/** The space after a day of the month or a small count, as in `2 September` and `1.5 days`. */
+const SPACE_AFTER_NUMBER_PATTERN = /(\b\d{1,2}) (?=[a-zçğıöşü])/gi;
+
+/** Keeps a number on the line of the word that follows it. */
+function bindNumbers(text: string): string {
+  return text.replace(SPACE_AFTER_NUMBER_PATTERN, '$1\u00A0');
+}
+
 export type TextColor = keyof typeof COLOR_CLASSES;
 
 export interface TextProps extends NativeTextProps {
@@ -59,6 +67,7 @@ export function Text({
   isTabular,
   className = '',
   style,
+  children,
   ...props
 }: TextProps) {
   const { sizeClass, weight: defaultWeight, maximumScale } = VARIANTS[variant];
@@ -68,6 +77,8 @@ export function Text({
       className={`${sizeClass} ${WEIGHT_CLASSES[weight ?? defaultWeight]} ${COLOR_CLASSES[color]} ${className}`}
       style={isTabular ? [TABULAR_STYLE, style] : style}
       {...props}
-    />
+    >
+      {typeof children === 'string' ? bindNumbers(children) : children}
+    </NativeText>
   );
 }

@@ -32,8 +32,8 @@ export const yearPlan: Translation<typeof source> = {
   breaks: 'Your breaks',
   dayUnit: 'days',
   breakSummary: {
-    one: '%{name} · %{count}\u00A0leave\u00A0day',
-    other: '%{name} · %{count}\u00A0leave\u00A0days',
+    one: '%{name} · %{count} leave\u00A0day',
+    other: '%{name} · %{count} leave\u00A0days',
   },
   addAll: 'Add all to My Leave',
   exclude: 'Remove from the plan: %{dates}',

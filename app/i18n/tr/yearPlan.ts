@@ -22,7 +22,7 @@ export const yearPlan = {
   restInBreak: 'Tatile dahil',
   breaks: 'Tatillerin',
   dayUnit: 'gün',
-  breakSummary: '%{name} · %{count}\u00A0gün\u00A0izin',
+  breakSummary: '%{name} · %{count} gün\u00A0izin',
   addAll: 'Tümünü İzinlerime ekle',
   exclude: 'Plandan çıkar: %{dates}',
   excludedToast: 'Plandan çıkarıldı: %{dates}',

@@ -12,11 +12,11 @@ test('lists upcoming and past leave, nearest first', async () => {
   });
   expect(listTexts(/^(Upcoming|Past|[\d–]+ (February|June|October|November).*)$/)).toEqual([
     'Upcoming',
-    '1–3 February',
-    '11 June',
+    '1–3\u00A0February',
+    '11\u00A0June',
     'Past',
-    '19–22 November 2026',
-    '1 October 2026',
+    '19–22\u00A0November 2026',
+    '1\u00A0October 2026',
   ]);
 });
 

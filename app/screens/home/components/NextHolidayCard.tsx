@@ -15,8 +15,6 @@ import { findHolidayBridge } from '../../../domain/optimizer/holidayBridge';
 import { useWorkCalendar } from '../../../hooks/useWorkCalendar';
 import { countDaysBetween, getYear } from '../../../utils/isoDate';
 
-const NO_BREAK_SPACE = '\u00A0';
-
 /** Opens the holiday's best bridge, or the ranked list when it has none. */
 function BridgeButton({ holiday }: { holiday: Holiday }) {
   const { t } = useLocalizer();
@@ -86,7 +84,7 @@ export function NextHolidayCard() {
         />
       )}
       <Text weight="semibold" color="on-brand">
-        {t(`holidays.names.${holiday.id}`)} · {dates.replaceAll(' ', NO_BREAK_SPACE)}
+        {`${t(`holidays.names.${holiday.id}`)} · ${dates}`}
       </Text>
       <BridgeButton holiday={holiday} />
     </HeroCard>
