@@ -1,3 +1,4 @@
+import { useWindowDimensions } from 'react-native';
 import type { Accent } from '../context/themeTokens';
 import { Card } from './Card';
 import type { IconName } from './Icon';
@@ -12,23 +13,24 @@ export interface QuickAction {
   onPress(): unknown;
 }
 
+/** The screen width that one action with a one-word label needs, at a font scale of 1. */
+const ACTION_WIDTH = 74;
+
+/** One row of actions, or two columns when large text leaves the labels no room. */
 export function QuickActions({ actions }: { actions: readonly QuickAction[] }) {
+  const { width, fontScale } = useWindowDimensions();
+  const fitsOneRow = actions.length * ACTION_WIDTH * fontScale <= width;
   return (
-    <Card padding="none" className="flex-row px-1">
+    <Card padding="none" className="flex-row flex-wrap px-1">
       {actions.map(({ label, icon, accent, onPress }) => (
         <Touchable
           key={icon}
           hasHaptic
           onPress={onPress}
-          className="flex-1 items-center gap-1.5 px-0.5 py-3.5"
+          className={`items-center gap-1.5 px-0.5 py-3.5 ${fitsOneRow ? 'flex-1' : 'w-1/2'}`}
         >
           <IconCircle icon={icon} accent={accent} />
-          <Text
-            variant="caption"
-            weight="semibold"
-            maxFontSizeMultiplier={1.3}
-            className="text-center"
-          >
+          <Text variant="caption" weight="semibold" className="text-center">
             {label}
           </Text>
         </Touchable>
