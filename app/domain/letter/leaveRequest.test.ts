@@ -45,6 +45,13 @@ test.each([
   expect(createRequest({ start: '2027-06-07', end, days }).hasUncountedDays).toBe(expected);
 });
 
+test('a half-day Saturday is not an uncounted day', () => {
+  const saturdayCalendar = createWorkCalendar({ schedule: createWeeklySchedule('half') });
+  expect(
+    createAnnualLeaveRequest(saturdayCalendar, [], { start: '2027-06-07', end: '2027-06-12' }),
+  ).toMatchObject({ days: 5.5, hasUncountedDays: false });
+});
+
 test('a record keeps its dates when the calendar no longer gives its day count', () => {
   const changedCalendar = createWorkCalendar({
     schedule: createWeeklySchedule('half'),

@@ -1,9 +1,9 @@
 import { countCalendarDays, type DateRange, type IsoDate } from '../../utils/isoDate';
 import type { WorkCalendar } from '../calendar/workCalendar';
 import { findReturnDate } from '../leave/adjacentLeave';
-import { calculateLeaveDays, findLeaveRange } from '../leave/leaveDays';
+import { calculateLeaveDays, findLeaveRange, listDeductions } from '../leave/leaveDays';
 import { isHalfDayLeave } from '../leave/leaveDraft';
-import { type LeaveRecord } from '../leave/leaveRecord';
+import type { LeaveRecord } from '../leave/leaveRecord';
 
 type RequestedLeave = Pick<LeaveRecord, 'type' | 'excuseReason' | 'days' | 'hours'> & DateRange;
 
@@ -25,6 +25,11 @@ function getRequestedRange(calendar: WorkCalendar, leave: RequestedLeave): DateR
   return (canNarrow && findLeaveRange(calendar, leave)) || leave;
 }
 
+/** A scheduled half day also costs less than 1, but is neither a rest day nor a holiday. */
+function hasRestDayOrHoliday(calendar: WorkCalendar, range: DateRange): boolean {
+  return listDeductions(calendar, range).some(({ day }) => day.kind !== 'work' || day.isEve);
+}
+
 /** `records` decide the return date. */
 export function createLeaveRequest(
   calendar: WorkCalendar,
@@ -43,7 +48,10 @@ export function createLeaveRequest(
     end,
     returnDate: isPartOfDay ? null : findReturnDate(calendar, records, end),
     hasUncountedDays:
-      type === 'annual' && start !== end && days < countCalendarDays({ start, end }),
+      type === 'annual' &&
+      start !== end &&
+      days < countCalendarDays({ start, end }) &&
+      hasRestDayOrHoliday(calendar, { start, end }),
   };
 }
 
