@@ -30,7 +30,7 @@ export function Figure({ value, unit, size = 'display', color = 'foreground' }: 
     <View
       className={`flex-row flex-wrap items-baseline ${size === 'figure' ? 'gap-x-1' : 'gap-x-2'}`}
     >
-      <Text variant={fittingSize?.variant ?? 'figure'} color={color}>
+      <Text variant={fittingSize?.variant ?? 'heading'} weight="bold" color={color}>
         {value}
       </Text>
       {unit !== undefined && (

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { createSalaryEntry } from '../../../dev/sampleProfiles';
 import { createUserData, renderApp } from '../../../test/renderApp';
 import { selectOption, typeText } from '../../../test/userActions';
@@ -46,6 +46,14 @@ test('a typed new salary sets the percent', async () => {
   await typeText('Raise', '10');
   await typeText('Salary after the raise', '70.500');
   expect(screen.getByLabelText('Raise')).toHaveDisplayValue('50');
+});
+
+test('leaving the derived salary unchanged keeps the typed percent', async () => {
+  await openCalculator([SALARY_2025]);
+  await typeText('Raise', '10');
+  fireEvent(screen.getByLabelText('Salary after the raise'), 'blur');
+  await typeText('Salary before the raise', '50.000');
+  expect(screen.getByLabelText('Raise')).toHaveDisplayValue('10');
 });
 
 test('a percent alone is enough for a verdict', async () => {

@@ -37,8 +37,6 @@ export function useRaiseFields(defaults: Raise) {
     return {
       value: derivedText,
       onChange(text: string) {
-        // An amount field reports its unchanged text again on blur.
-        if (text === derivedText) return;
         setSource(fieldSource);
         field.props.onChange(text);
       },
