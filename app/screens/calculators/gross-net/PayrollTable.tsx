@@ -1,5 +1,5 @@
 import { type ReactNode, useState } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Card } from '../../../components/Card';
 import { DividedList } from '../../../components/DividedList';
 import { Pill } from '../../../components/Pill';
@@ -13,10 +13,18 @@ interface PayrollTableProps extends Pick<MonthSelectionProps, 'payrollYear' | 'r
   renderDeductions(payslip: Payslip): ReactNode;
 }
 
+/** The width of the longest month name at font scale 1. */
+const MONTH_WIDTH = 80;
+
+/** Below this window width at font scale 1, the amounts do not fit beside the month and its rate. */
+const MINIMUM_INLINE_WIDTH = 300;
+
 /** One row a month. A row expands in place, because the deductions card is off screen by then. */
 export function PayrollTable({ payrollYear, resultBasis, renderDeductions }: PayrollTableProps) {
   const { t, formatMoney, formatPercent, getMonthName } = useLocalizer();
   const [expandedMonth, setExpandedMonth] = useState<number | null>(null);
+  const { width, fontScale } = useWindowDimensions();
+  const isInline = width / fontScale >= MINIMUM_INLINE_WIDTH;
   const inputBasis = resultBasis === 'net' ? 'gross' : 'net';
 
   return (
@@ -45,7 +53,8 @@ export function PayrollTable({ payrollYear, resultBasis, renderDeductions }: Pay
                 <Text
                   weight="medium"
                   color={isExpanded ? 'primary' : 'foreground'}
-                  className="min-w-20"
+                  className={isInline ? '' : 'grow'}
+                  style={{ minWidth: MONTH_WIDTH * fontScale }}
                 >
                   {texts.month}
                 </Text>
@@ -54,7 +63,13 @@ export function PayrollTable({ payrollYear, resultBasis, renderDeductions }: Pay
                   icon={isBracketChange ? 'arrow-up' : undefined}
                   label={texts.percent}
                 />
-                <View className="grow items-end">
+                <View
+                  className={
+                    isInline
+                      ? 'grow items-end'
+                      : 'w-full flex-row flex-wrap items-baseline justify-between gap-x-2 pt-1'
+                  }
+                >
                   <Text weight="semibold" isTabular>
                     {texts[resultBasis]}
                   </Text>
