@@ -34,7 +34,7 @@ export const insights: Translation<typeof source> = {
     last: 'Latest',
   },
   missingInflation: {
-    title: 'This version does not have the inflation of %{month}',
+    title: 'This version has no inflation rate for %{month}',
     latest: 'The latest monthly inflation is %{percent} (%{month}).',
   },
   payPeriod: {
@@ -64,7 +64,7 @@ export const insights: Translation<typeof source> = {
     inflation: 'Your salary against inflation',
     monthlyInflation: 'Inflation, %{month}',
     typedInflation: 'As typed, %{month}',
-    breakEven: 'Salary that keeps its value',
+    breakEven: 'Break-even salary',
     rate: 'Rate: %{rate}',
     ratesFailedTitle: 'Could not get the rates of your paydays',
     typeInflation: 'If the rate has been announced, type it below.',
@@ -75,7 +75,7 @@ export const insights: Translation<typeof source> = {
   },
   purchasingPower: {
     measure: 'Measure',
-    lira: 'Today’s lira',
+    lira: 'Lira',
     subjects: {
       lira: 'purchasing power',
       usd: 'value in dollars',
@@ -101,7 +101,7 @@ export const insights: Translation<typeof source> = {
       gold: 'The gold history is approximate: it is derived from the monthly mean of the world price, up to %{month}.',
     },
     currentRate: 'This month: %{attribution}, %{date}.',
-    noCurrentRate: 'Without a current price, the latest one is that of %{month}.',
+    noCurrentRate: 'There is no current price, so the chart ends in %{month}.',
   },
   minimumWage: {
     multiple: '%{multiple}×',

@@ -73,7 +73,7 @@ export const insights = {
   },
   purchasingPower: {
     measure: 'Ölçü',
-    lira: 'Bugünün lirası',
+    lira: 'Lira',
     subjects: {
       lira: 'alım gücü',
       usd: 'dolar karşılığı',
@@ -100,7 +100,7 @@ export const insights = {
       gold: 'Altın geçmişi yaklaşıktır: dünya fiyatının aylık ortalamasından hesaplandı, son ay %{month}.',
     },
     currentRate: 'Bu ay: %{attribution}, %{date}.',
-    noCurrentRate: 'Güncel fiyat olmadığı için son fiyat olarak %{month} kullanıldı.',
+    noCurrentRate: 'Güncel fiyat alınamadı. Grafikteki son ay: %{month}.',
   },
   minimumWage: {
     multiple: '%{multiple}×',

@@ -34,7 +34,7 @@ it('gives the chart a text summary', async () => {
 it('names the month whose inflation is not bundled', async () => {
   await renderPower();
   expect(
-    screen.getByText('This version does not have the inflation of December 2026'),
+    screen.getByText('This version has no inflation rate for December 2026'),
   ).toBeOnTheScreen();
 });
 
@@ -54,7 +54,7 @@ it('names the last bundled month when offline', async () => {
   await renderPower({ rateSource: { isOffline: true } });
   await press('Euro', 'radio');
   expect(
-    screen.getByText('Without a current price, the latest one is that of December 2026.'),
+    screen.getByText('There is no current price, so the chart ends in December 2026.'),
   ).toBeOnTheScreen();
 });
 

@@ -13,7 +13,8 @@ import {
 } from '../../../domain/salary/payPeriod';
 import { formatAssetAmount, formatRate } from '../../../i18n/assetFormatter';
 import type { PayPeriodRates } from '../usePayPeriodRates';
-import { ComparedValues, ComparisonCard } from './ComparisonCard';
+import { ComparedValues } from './ComparedValues';
+import { ComparisonCard } from './ComparisonCard';
 
 /** The salary of both paydays in dollars, euros and gold, or the state of their rates. */
 export function AssetComparisons({ period, rates }: { period: PayPeriod; rates: PayPeriodRates }) {
