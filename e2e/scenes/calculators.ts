@@ -25,10 +25,12 @@ export const scenes: Scene[] = [
   {
     name: 'gross-net-below-minimum-wage',
     parameters: { profile: 'empty', screen: 'GrossNet' },
-    async prepare(preview) {
-      await typeGross(preview, '20.000');
-      await preview.press(/^(Şubat|February):/);
-    },
+    prepare: (preview) => typeGross(preview, '20.000'),
+  },
+  {
+    name: 'gross-net-expanded-month',
+    parameters: { profile: 'sample', screen: 'GrossNet' },
+    prepare: ({ press }) => press(/^(Nisan|April):/),
   },
   {
     name: 'gross-net-missing-tariff',
@@ -45,6 +47,12 @@ export const scenes: Scene[] = [
     parameters: { profile: 'empty', screen: 'RaiseVsInflation', today: '2028-03-01' },
   },
   { name: 'severance-missing-cap', parameters: { profile: 'sample', screen: 'Severance' } },
+  {
+    name: 'severance-breakdown',
+    parameters: { profile: 'sample', screen: 'Severance' },
+    prepare: ({ page, t }) =>
+      page.getByText(t('calculators.severance.taxAssumption')).scrollIntoViewIfNeeded(),
+  },
   { name: 'severance-empty', parameters: { profile: 'empty', screen: 'Severance' } },
   {
     name: 'severance-large',

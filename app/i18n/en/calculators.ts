@@ -34,7 +34,7 @@ export const calculators: Translation<typeof source> = {
     title: 'Gross–net salary',
     direction: 'Direction',
     directions: { gross: 'Gross to net', net: 'Net to gross' },
-    amount: { gross: 'Monthly gross salary', net: 'Monthly net salary' },
+    amount: { gross: 'Gross monthly salary', net: 'Net monthly salary' },
     derivedGross: 'Worked out from this month’s net salary; your payslip may differ.',
     year: 'Year',
     details: 'Raise, bonus and more',
@@ -122,8 +122,8 @@ export const calculators: Translation<typeof source> = {
     typedSource: 'For information only. Calculated with the inflation that you entered, %{period}.',
   },
   severance: {
-    gross: 'Monthly gross salary',
-    benefits: 'Monthly gross benefits',
+    gross: 'Gross monthly salary',
+    benefits: 'Gross monthly benefits',
     benefitsHint: 'The monthly value of regular meals, transport and bonuses',
     hireDate: 'Hire date',
     terminationDate: 'Leaving date',
@@ -131,7 +131,7 @@ export const calculators: Translation<typeof source> = {
     tooEarly: 'Leaving dates before %{year} cannot be calculated.',
     reason: 'Reason for leaving',
     reasons: {
-      dismissal: 'Let go by employer',
+      dismissal: 'I was laid off',
       justCause: 'I left for just cause',
       retirement: 'Retirement',
       militaryService: 'Military service',
@@ -189,10 +189,11 @@ export const calculators: Translation<typeof source> = {
   rent: {
     propertyType: 'Property',
     home: 'Home',
-    workplace: 'Workplace',
+    workplace: 'Business',
     currentRent: 'Current monthly rent',
     renewalDate: 'Renewal date',
     contractPercent: 'Increase in the contract',
+    contractPercentHint: 'If it is above the legal maximum, the maximum applies.',
     newRent: 'Your new rent',
     newRentAtMost: 'Your new rent, at most',
     maximum: 'Legal maximum',
@@ -204,7 +205,8 @@ export const calculators: Translation<typeof source> = {
       contract: 'The contract’s rate applies, as it is below the maximum: %{percent}',
     },
     enterRent: 'Type your current rent to see the new one.',
-    missingShort: 'The rate for your renewal month may differ.',
+    missingWithoutRent:
+      'Type your current rent to see the new one. The rate for your renewal month may differ.',
     missingWithRent:
       'At this rate your rent would be %{amount}. The rate for your renewal month may differ.',
     missingWithContract: 'At the contract’s rate your rent will be %{amount} at most.',
@@ -217,6 +219,8 @@ export const calculators: Translation<typeof source> = {
     monthlyIncrease: 'Monthly increase',
     yearlyIncrease: 'Yearly increase',
     latestRates: 'Maximum in recent months',
+    fiveYearRule:
+      'Once a lease has run for five years, a court can set the rent above this maximum, in line with comparable rents.',
     bundledSource: 'For information only. TÜİK data to %{month}; Code of Obligations art. 344.',
     typedSource: 'For information only. Calculated with the rate that you entered for %{month}.',
   },

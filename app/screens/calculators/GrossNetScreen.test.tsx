@@ -6,7 +6,7 @@ import { press, selectOption, setSwitch, typeText } from '../../../test/userActi
 import { LATEST_TARIFF_YEAR } from '../../domain/payroll/tariff';
 import { PayrollChart } from './gross-net/PayrollChart';
 
-const GROSS_FIELD = 'Monthly gross salary';
+const GROSS_FIELD = 'Gross monthly salary';
 
 function openCalculator({ netKurus, today } = {}) {
   const salaryEntries = netKurus ? [createSalaryEntry('2027-01-01', netKurus)] : [];
@@ -32,7 +32,7 @@ test('opens with the gross that pays the current net', async () => {
 
 test('opens on net to gross when the derived gross is above the amount limit', async () => {
   await openCalculator({ netKurus: 90_000_000_00 });
-  expect(screen.getByLabelText('Monthly net salary')).toHaveDisplayValue('90,000,000');
+  expect(screen.getByLabelText('Net monthly salary')).toHaveDisplayValue('90,000,000');
 });
 
 test('offers the minimum wage without a salary', async () => {

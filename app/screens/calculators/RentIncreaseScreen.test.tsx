@@ -46,7 +46,7 @@ test('a home in the capped period names the legal cap', async () => {
 
 test('a workplace in the capped period follows the index', async () => {
   await openCalculator('2024-07-01');
-  await press('Workplace', 'tab');
+  await press('Business', 'tab');
   expect(screen.getByText(/12-month average CPI: 65\.07%/)).toBeVisible();
 });
 
@@ -59,6 +59,17 @@ describe('without a bundled rate', () => {
   test('labels the latest rate as such', async () => {
     await openCalculator('2035-01-10');
     expect(screen.getByText('Latest known maximum')).toBeVisible();
+  });
+
+  test('asks for the rent without a rent reminder', async () => {
+    await openCalculator('2035-01-10', []);
+    expect(screen.getByText(/^Type your current rent/)).toBeVisible();
+  });
+
+  test('an unreadable rent asks for a correction', async () => {
+    await openCalculator('2035-01-10');
+    await typeText('Current monthly rent', '1.2.3');
+    expect(screen.getByText('Correct the marked field to see the result.')).toBeVisible();
   });
 
   test('a typed rate gives the new rent', async () => {

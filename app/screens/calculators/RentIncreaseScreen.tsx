@@ -112,6 +112,7 @@ export function RentIncreaseScreen() {
         <PercentField
           {...contractRate.props}
           label={t('calculators.rent.contractPercent')}
+          hint={t('calculators.rent.contractPercentHint')}
           isOptional
         />
       </Card>
@@ -127,6 +128,7 @@ export function RentIncreaseScreen() {
           />
         ))}
       </RowGroup>
+      <Footnote>{t('calculators.rent.fiveYearRule')}</Footnote>
       <Footnote>
         {isRateMissing && increase
           ? t('calculators.rent.typedSource', { month })

@@ -3,7 +3,7 @@ import { createSampleProfile } from '../../../dev/sampleProfiles';
 import { createUserData, renderApp } from '../../../test/renderApp';
 import { pickDate, selectOption, setSwitch, typeText } from '../../../test/userActions';
 
-const GROSS_FIELD = 'Monthly gross salary';
+const GROSS_FIELD = 'Gross monthly salary';
 
 const openSample = (today) =>
   renderApp({ userData: createSampleProfile(), route: 'Severance', today });
@@ -73,13 +73,13 @@ test('a resignation explains that severance and notice pay are not owed', async 
 
 test('benefits of 0 are the same as none', async () => {
   await enterExample();
-  await typeText('Monthly gross benefits', '0');
+  await typeText('Gross monthly benefits', '0');
   expect(screen.getByText('₺764,706.39')).toBeVisible();
 });
 
 test('unreadable benefits withhold the result', async () => {
   await enterExample();
-  await typeText('Monthly gross benefits', 'abc');
+  await typeText('Gross monthly benefits', 'abc');
   expect(screen.getByText('Correct the marked field to see the result.')).toBeVisible();
 });
 
@@ -90,6 +90,12 @@ test.each([
   await enterExample();
   await pickDate('Leaving date', date);
   expect(screen.getByRole('alert')).toHaveTextContent(expectedMessage);
+});
+
+test('an invalid leaving date shows no amount', async () => {
+  await enterExample();
+  await pickDate('Leaving date', '2018-03-14');
+  expect(screen.queryByText(/₺\d/)).toBeNull();
 });
 
 describe('without a bundled cap', () => {

@@ -9,7 +9,11 @@ import { findSeveranceCap, LATEST_SEVERANCE_CAP } from '../../domain/payroll/sev
 import { calculateTerminationPay } from '../../domain/payroll/terminationPay';
 import { MissingTariffCard } from './components/MissingTariffCard';
 import { ResultCard } from './components/ResultCard';
-import { describeCap, describeTerminationPay } from './severance/describeTermination';
+import {
+  describeCap,
+  describeInvalidInput,
+  describeTerminationPay,
+} from './severance/describeTermination';
 import { TerminationBreakdown } from './severance/TerminationBreakdown';
 import { TerminationFields } from './severance/TerminationFields';
 import { TerminationSummary } from './severance/TerminationSummary';
@@ -40,16 +44,16 @@ export function SeveranceScreen() {
       : t('calculators.severance.capSource', knownCapTexts);
   const hasTaxedPayment = Boolean(pay?.notice ?? pay?.unusedLeave);
 
+  function describeResult() {
+    if (form.hasError) return describeInvalidInput(localizer);
+    return pay
+      ? describeTerminationPay(localizer, pay)
+      : describeCap(localizer, knownCap, isCapOutdated);
+  }
+
   return (
     <Screen header={<ScreenHeader title={t('calculators.titles.severance')} />}>
-      <ResultCard
-        {...(pay
-          ? describeTerminationPay(localizer, pay)
-          : describeCap(localizer, knownCap, {
-              isOutdated: isCapOutdated,
-              hasError: form.hasError,
-            }))}
-      />
+      <ResultCard {...describeResult()} />
       <TerminationSummary pay={pay} />
       <TerminationFields form={form} />
       {isCapMissing && needsCap && (

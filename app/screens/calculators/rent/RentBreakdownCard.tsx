@@ -13,7 +13,7 @@ export function RentBreakdownCard({ rentKurus, increase }: RentBreakdownCardProp
   const { t, formatMoney, formatPercent } = useLocalizer();
   const monthlyKurus = increaseByPercent(rentKurus, increase.percent) - rentKurus;
   return (
-    <Card title={t('calculators.rent.breakdown')} className="pb-3">
+    <Card title={t('calculators.rent.breakdown')} className="gap-1 pb-3">
       <ValueRow
         spacing="compact"
         label={t('calculators.rent.maximum')}

@@ -37,11 +37,12 @@ export function describeRentIncrease(
 /** Shows `latestRate` under its own month, so that it is not taken for the renewal month's rate. */
 export function describeMissingRate(
   { t, formatMoney, formatMonth, formatPercent }: Localizer,
-  { rentKurus, contractPercent }: RentState,
+  { rentKurus, contractPercent, hasError }: RentState,
   latestRate: RentRate,
 ): ResultText {
   function getMessage() {
-    if (rentKurus === null) return t('calculators.rent.missingShort');
+    if (hasError) return t('calculators.correctInput');
+    if (rentKurus === null) return t('calculators.rent.missingWithoutRent');
     const isContractLower = contractPercent !== null && contractPercent < latestRate.percent;
     const percent = isContractLower ? contractPercent : latestRate.percent;
     return t(`calculators.rent.${isContractLower ? 'missingWithContract' : 'missingWithRent'}`, {

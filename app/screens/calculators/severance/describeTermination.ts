@@ -8,13 +8,23 @@ import type { ResultText } from '../components/ResultCard';
 export function describeCap(
   { t, formatMoney, formatDateRange }: Localizer,
   cap: SeveranceCap,
-  { isOutdated, hasError }: { isOutdated: boolean; hasError: boolean },
+  isOutdated: boolean,
 ): ResultText {
   return {
     label: t(`calculators.severance.${isOutdated ? 'latestCap' : 'cap'}`),
     value: formatMoney(cap.capKurus),
-    message: t(hasError ? 'calculators.correctInput' : 'calculators.severance.enterInput'),
+    message: t('calculators.severance.enterInput'),
     period: formatDateRange(cap),
+  };
+}
+
+/** The result while a field is invalid. It has no figure that could be taken for the total. */
+export function describeInvalidInput({ t }: Localizer): ResultText {
+  return {
+    label: t('calculators.severance.total'),
+    value: '–',
+    message: t('calculators.correctInput'),
+    period: t('calculators.severance.service', { length: '–' }),
   };
 }
 
