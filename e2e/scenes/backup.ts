@@ -36,6 +36,22 @@ export const scenes: Scene[] = [
     ),
   },
   {
+    name: 'backup-preview-calendar-events',
+    parameters: {
+      profile: 'sample',
+      screen: 'LeaveForm',
+      params: { recordId: 'leave-2027-02-04' },
+    },
+    async prepare(preview) {
+      const { page, press, t } = preview;
+      await press(t('calendarEvents.save'));
+      await page.getByRole('button', { name: t('calendarEvents.isSaved') }).waitFor();
+      await press(t('common.back'));
+      await press(t('settings.title'));
+      await pickFixture(preview);
+    },
+  },
+  {
     name: 'backup-refused',
     parameters: SETTINGS,
     prepare: pickText(createBackupText(({ data }) => (data.leaveRecords[2].start = '2026-13-01'))),

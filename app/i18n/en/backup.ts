@@ -29,6 +29,8 @@ export const backup: Translation<typeof source> = {
     exportedAt: 'Backup date',
     fullName: 'Full name',
     countLegend: 'Counts: on this phone → in the backup',
+    calendarEvents:
+      'Events that you saved stay in your calendar as they are; delete any that you no longer need there.',
     done: 'Backup restored.',
     undone: 'Restore undone.',
   },

@@ -26,6 +26,8 @@ export const backup = {
     exportedAt: 'Yedek tarihi',
     fullName: 'Ad soyad',
     countLegend: 'Sayılar: bu telefonda → yedekte',
+    calendarEvents:
+      'Takvimine kaydettiğin etkinlikler olduğu gibi kalır; gerekmeyenleri takvim uygulamandan silebilirsin.',
     done: 'Yedek geri yüklendi.',
     undone: 'Önceki verilerine dönüldü.',
   },
@@ -33,7 +35,7 @@ export const backup = {
     leaveRecords: 'İzin kayıtları',
     salaryEntries: 'Maaş kayıtları',
     paymentReminders: 'Ödeme hatırlatıcıları',
-    markedDates: 'Şirket tatilleri ve izin alamadığın günler',
+    markedDates: 'Şirket tatilleri ve izne kapalı günler',
   },
   refusal: {
     title: 'Yedek açılamadı',
@@ -87,7 +89,7 @@ export const backup = {
     retryFailed: 'Veriler yine açılamadı.',
     otherOptions: 'Diğer seçenekler',
     exportRaw: 'Ham veriyi dışa aktar',
-    exportRawSubtitle: 'Kayıtlı verinin olduğu gibi bir kopyası',
+    exportRawSubtitle: 'Kayıtlı verinin birebir kopyası',
     rawFileName: 'Arife-ham-veri-%{date}.json',
   },
   freshStart: {

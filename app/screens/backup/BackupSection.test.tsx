@@ -6,9 +6,11 @@ import backupV1 from '../../../test/fixtures/backup-v1.json';
 import { createBackupText, repeatRecord } from '../../../test/fixtures/backupFixtures';
 import { readStoredUserData, renderApp, restartApp } from '../../../test/renderApp';
 import { press } from '../../../test/userActions';
+import { getDeviceDataKey } from '../../store/deviceDataStorage';
 import { toIstanbulDate } from '../../utils/isoDate';
 
 const ENGLISH_BACKUP_TEXT = createBackupText(({ data }) => (data.preferences.language = 'en'));
+const CALENDAR_NOTE_PATTERN = /^Events that you saved stay in your calendar/;
 
 const renderSettings = (services = createTestServices()) =>
   renderApp({ services, userData: createSampleProfile(), route: 'Settings' });
@@ -65,6 +67,19 @@ describe('import', () => {
     await pickBackup(await renderSettings(), ENGLISH_BACKUP_TEXT);
     for (const text of ['8 January 2027', '4 → 5', '9 → 2', '4 → 2'])
       expect(screen.getByText(text)).toBeOnTheScreen();
+  });
+
+  test('the preview says that saved calendar events stay', async () => {
+    const services = createTestServices();
+    const savedEvent = { eventId: 'event-1', start: '2027-02-04', end: '2027-02-07' };
+    services.storage.values.set(getDeviceDataKey('calendarEvents'), JSON.stringify([savedEvent]));
+    await pickBackup(await renderSettings(services), ENGLISH_BACKUP_TEXT);
+    expect(screen.getByText(CALENDAR_NOTE_PATTERN)).toBeOnTheScreen();
+  });
+
+  test('the preview has no calendar note without a saved event', async () => {
+    await pickBackup(await renderSettings(), ENGLISH_BACKUP_TEXT);
+    expect(screen.queryByText(CALENDAR_NOTE_PATTERN)).toBeNull();
   });
 
   test('cancelling the preview changes nothing', async () => {

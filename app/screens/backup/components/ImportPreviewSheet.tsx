@@ -25,6 +25,7 @@ export function ImportPreviewSheet({ backup, ...sheetProps }: ImportPreviewSheet
   const { t, formatDate, formatNumber } = useLocalizer();
   const storedDataKind = useAppState(getStoredDataKind);
   const currentUserData = useAppState((state) => state.userData);
+  const hasCalendarEvents = useAppState((state) => state.deviceData.calendarEvents.length > 0);
   const { exportedAt, userData } = backup;
 
   function formatCount(list: RecordList) {
@@ -56,6 +57,9 @@ export function ImportPreviewSheet({ backup, ...sheetProps }: ImportPreviewSheet
         ))}
       </DividedList>
       {storedDataKind === 'existing' && <Footnote>{t('backup.import.countLegend')}</Footnote>}
+      {hasCalendarEvents && (
+        <Footnote icon="calendar-outline">{t('backup.import.calendarEvents')}</Footnote>
+      )}
     </ConfirmSheet>
   );
 }
