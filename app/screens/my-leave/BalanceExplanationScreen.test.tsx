@@ -9,9 +9,9 @@ test('lists the next credit and each tracked one', async () => {
     leaveTracking: createLeaveTracking('2026-01-15'),
   });
   expect(screen.getAllByText(/^Year \d+ ·/).map(({ props }) => props.children)).toEqual([
-    'Year 8 · 2 September 2027',
-    'Year 7 · 2 September 2026',
-    'Year 6 · 2 September 2025',
+    'Year 8 · 2\u00A0September 2027',
+    'Year 7 · 2\u00A0September 2026',
+    'Year 6 · 2\u00A0September 2025',
   ]);
 });
 

@@ -20,16 +20,16 @@ describe('a new record', () => {
     await renderNewForm();
     await pickLeaveDates('2027-03-07', '2027-03-09');
     expect(['7 Mar Sun', '8 Mar Mon', '9 Mar Tue'].map(readLine)).toEqual([
-      '7 Mar Sun Rest day 0',
-      '8 Mar Mon Holiday eve 0.5',
-      '9 Mar Tue Ramadan Feast 0',
+      '7\u00A0Mar Sun Rest day 0',
+      '8\u00A0Mar Mon Holiday eve 0.5',
+      '9\u00A0Mar Tue Ramadan Feast 0',
     ]);
   });
 
   test('sums the dates after the fourteenth in one row', async () => {
     await renderNewForm();
     await pickLeaveDates('2027-02-01', '2027-02-28');
-    expect(readLine('14 more days')).toBe('14 more days 10');
+    expect(readLine('14 more days')).toBe('14\u00A0more days 10');
   });
 
   test('shows the balance afterwards', async () => {

@@ -12,23 +12,31 @@ function AccrualRow({ accrual, deductedDays, isNext }: LeaveYear & { isNext?: bo
   if (accrual.serviceYears === 0)
     return <ListRow title={t('leave.explanation.advanceTitle')} subtitle={deduction} />;
 
-  const basis = t(`leave.explanation.bases.${accrual.basis}`);
   return (
-    <ListRow
-      title={t('leave.explanation.creditTitle', {
-        count: accrual.serviceYears,
-        date: formatDate(accrual.date),
-      })}
-      subtitle={deductedDays > 0 ? `${basis}\n${deduction}` : basis}
-      trailing={
-        <View className="items-end gap-0.5">
-          <Text weight="semibold" color={isNext ? 'muted' : 'green-strong'}>
-            +{t('common.dayCount', { count: accrual.days })}
-          </Text>
-          {isNext && <Pill label={t('leave.explanation.nextCredit')} accent="blue" />}
-        </View>
-      }
-    />
+    <View accessible className="gap-0.5 py-3">
+      <View className="flex-row gap-3">
+        <Text weight="semibold" className="flex-1">
+          {t('leave.explanation.creditTitle', {
+            count: accrual.serviceYears,
+            date: formatDate(accrual.date),
+          })}
+        </Text>
+        <Text weight="semibold" color={isNext ? 'muted' : 'green-strong'}>
+          +{t('common.dayCount', { count: accrual.days })}
+        </Text>
+      </View>
+      <View className="flex-row items-center gap-3">
+        <Text variant="footnote" color="muted" className="flex-1">
+          {t(`leave.explanation.bases.${accrual.basis}`)}
+        </Text>
+        {isNext && <Pill label={t('leave.explanation.nextCredit')} accent="blue" />}
+      </View>
+      {deductedDays > 0 && (
+        <Text variant="footnote" color="muted">
+          {deduction}
+        </Text>
+      )}
+    </View>
   );
 }
 

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Card } from '../../../components/Card';
 import { Divider } from '../../../components/DividedList';
 import { ListRow } from '../../../components/ListRow';
@@ -16,6 +16,9 @@ import { listBalanceLines } from '../listBalanceLines';
 import { BalanceRing } from './BalanceRing';
 
 const SUMMARY_CLASSES = 'flex-row flex-wrap items-center justify-center gap-4 pb-4';
+
+/** The width that the first-year text needs beside the ring, at a font scale of 1. */
+const FIRST_YEAR_TEXT_WIDTH = 112;
 
 /** The lines that have a slice of the ring carry its colour. */
 const MARKER_CLASSES: Partial<Record<string, string>> = {
@@ -59,6 +62,7 @@ function BalanceSummary({ balance }: { balance: LeaveBalance }) {
 function FirstYearSummary({ balance }: { balance: LeaveBalance }) {
   const { t, formatNumber, formatDate } = useLocalizer();
   const today = useToday();
+  const { fontScale } = useWindowDimensions();
   const { daysUntilAccrual, elapsedShare } = getFirstYearProgress(balance, today);
   return (
     <View className={SUMMARY_CLASSES}>
@@ -70,7 +74,7 @@ function FirstYearSummary({ balance }: { balance: LeaveBalance }) {
         value={formatNumber(daysUntilAccrual)}
         unit={t('leave.homeCard.daysUntil', { count: daysUntilAccrual })}
       />
-      <View className="min-w-28 flex-1 gap-1">
+      <View className="flex-1 gap-1" style={{ minWidth: FIRST_YEAR_TEXT_WIDTH * fontScale }}>
         <Text variant="heading">
           {today < balance.trackingStart
             ? t('leave.balance.notStartedTitle', { date: formatDate(balance.trackingStart) })

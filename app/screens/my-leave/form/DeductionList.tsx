@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Text } from '../../../components/Text';
 import { useLocalizer } from '../../../context/LocalizerContext';
 import type { DayDeduction } from '../../../domain/leave/leaveDays';
@@ -8,6 +8,9 @@ import { getDay, getMonth, getWeekdayIndex, toDayIndex } from '../../../utils/is
 
 /** Further days are summed in one last row. */
 const MAXIMUM_ROW_COUNT = 14;
+
+/** The width of the date column at a font scale of 1. */
+const DATE_COLUMN_WIDTH = 84;
 
 /** Names what sets a day apart from an ordinary working day. */
 function formatDayReason({ t }: Localizer, { day, leaveDays }: DayDeduction): string {
@@ -30,21 +33,24 @@ function DeductionRow({
   leaveDays: number;
 }) {
   const { formatNumber } = useLocalizer();
+  const { fontScale } = useWindowDimensions();
   const isFree = leaveDays === 0;
   return (
     <View accessible className="flex-row items-center gap-2 py-1">
-      <Text
-        variant="footnote"
-        weight="medium"
-        color={isFree ? 'muted' : 'foreground'}
-        isTabular
-        className="min-w-[84px]"
-      >
-        {label}
-      </Text>
-      <Text variant="footnote" color="muted" className="flex-1">
-        {reason}
-      </Text>
+      <View className="flex-1 flex-row flex-wrap gap-x-2">
+        <Text
+          variant="footnote"
+          weight="medium"
+          color={isFree ? 'muted' : 'foreground'}
+          isTabular
+          style={{ minWidth: DATE_COLUMN_WIDTH * fontScale }}
+        >
+          {label}
+        </Text>
+        <Text variant="footnote" color="muted" className="shrink">
+          {reason}
+        </Text>
+      </View>
       <View
         className={`min-w-11 items-center rounded-full px-2 py-0.5 ${isFree ? 'bg-gray-tint' : 'bg-blue-tint'}`}
       >
