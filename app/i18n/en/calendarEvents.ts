@@ -7,7 +7,7 @@ export const calendarEvents: Translation<typeof source> = {
   saved: { one: 'Saved to your calendar.', other: '%{count} events saved to your calendar.' },
   leaveLine: 'Leave: %{dates} (%{length})',
   returnLine: 'Back at work: %{date}',
-  denied: 'Calendar access is off. Allow full access in Settings to save your break.',
+  denied: 'Calendar access is off. Allow full access in your phone’s settings to save your leave.',
   noWritableCalendar:
     'Your phone has no calendar that accepts events. Add an account in the calendar app and try again.',
   failed: 'Could not save to your calendar.',

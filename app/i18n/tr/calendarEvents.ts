@@ -4,7 +4,8 @@ export const calendarEvents = {
   saved: { one: 'Takvimine kaydedildi.', other: '%{count} etkinlik takvimine kaydedildi.' },
   leaveLine: 'İzin: %{dates} (%{length})',
   returnLine: 'İşe dönüş: %{date}',
-  denied: 'Takvim erişimi kapalı. Tatilini takvimine kaydetmek için Ayarlar’dan tam erişim ver.',
+  denied:
+    'Takvim erişimi kapalı. İznini takvimine kaydetmek için telefonunun ayarlarından tam erişim ver.',
   noWritableCalendar:
     'Telefonunda etkinlik eklenebilen bir takvim yok. Takvim uygulamasında bir hesap ekleyip tekrar dene.',
   failed: 'Takvime kaydedilemedi.',

@@ -104,7 +104,7 @@ export const leave = {
     restoreLeave: 'İzni yeniden etkinleştir',
     deleteLeave: 'Kaydı sil',
     deleteTitle: 'Bu kayıt silinsin mi?',
-    deleteMessage: 'Kayıt ve varsa takvimindeki etkinliği kalıcı olarak silinir.',
+    deleteMessage: 'Kayıt ve varsa takvimindeki etkinlik kalıcı olarak silinir.',
     deleted: 'Kayıt silindi.',
   },
   preview: {
@@ -114,7 +114,7 @@ export const leave = {
     calendarDays: 'Rapor takvim günüyle sayılır, yıllık izninden düşmez.',
     sickRefund: 'Yıllık izne denk gelen raporlu %{count} gün bakiyene geri eklenir.',
     historyOnly: 'Takip başlangıcından (%{date}) önce olduğu için bakiyeni etkilemez.',
-    keptDayCount: 'Gün sayısı, kaydettiğin zamanki çalışma düzenine göre korunuyor.',
+    keptDayCount: 'Gün sayısı, izni kaydettiğin sıradaki çalışma düzenine göre hesaplandı.',
     recount: 'Yeniden hesapla: %{count} gün',
     moreDays: '%{count} gün daha',
     restDay: 'Hafta tatili',
@@ -153,7 +153,7 @@ export const leave = {
   correction: {
     title: 'Bakiyemi düzelt',
     subtitle: 'İK başka bir rakam gösteriyorsa',
-    intro: 'İK’nın gösterdiği kalan izni yaz. Aradaki farkı saklar, hesaba oradan devam ederiz.',
+    intro: 'Kalan iznini insan kaynaklarından (İK) öğrenip yaz; bakiyen o rakamdan devam etsin.',
     reportedDays: 'İK’nın gösterdiği kalan izin',
     isNegative: 'Bakiyem ekside',
     isNegativeHint: 'Avans izin kullandıysan',

@@ -11,7 +11,7 @@ export const letter = {
   applicant: {
     title: 'Dilekçe kimin adına?',
     message: 'Bilgilerin yalnızca telefonunda, profilinde saklanır.',
-    submit: 'Kaydet ve dilekçeyi gör',
+    submit: 'Kaydet ve devam et',
   },
   missing: {
     title: 'Bu izin bulunamadı',
