@@ -1,7 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { flushPromises } from '../../../test/renderApp';
 import { readStoredReminders, RENT, renderWithReminders } from '../../../test/renderWithReminders';
-import { press, selectOption, typeText } from '../../../test/userActions';
+import { moveAppToForeground, press, selectOption, typeText } from '../../../test/userActions';
+import { toIstanbulInstant } from '../../utils/isoDate';
 
 const OFFSET_LABEL = 'When should we remind you?';
 
@@ -72,6 +73,13 @@ test('the form shows when the next reminder fires', async () => {
   await openNewForm();
   await typeText(OFFSET_LABEL, '5');
   expect(screen.getByText('Next reminder: 15 January')).toBeOnTheScreen();
+});
+
+test('the next reminder follows the clock when the app returns to the foreground', async () => {
+  const { clock } = await openNewForm();
+  clock.now = toIstanbulInstant('2027-01-18', 10);
+  await moveAppToForeground();
+  expect(screen.getByText('Next reminder: 18 February')).toBeOnTheScreen();
 });
 
 test('the form says that an ended loan has no reminder left', async () => {

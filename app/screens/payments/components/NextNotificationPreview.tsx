@@ -2,7 +2,6 @@ import { useMemo } from 'react';
 import { type Control, useWatch } from 'react-hook-form';
 import { Notice } from '../../../components/Notice';
 import { useLocalizer } from '../../../context/LocalizerContext';
-import { useServices } from '../../../context/ServicesContext';
 import { useToday } from '../../../context/TodayContext';
 import { getNextNotification } from '../../../domain/payments/notificationPlan';
 import type { PaymentReminder } from '../../../domain/payments/paymentReminder';
@@ -13,6 +12,7 @@ import {
   type ReminderFormInput,
   type ReminderFormOutput,
 } from '../reminderFormSchema';
+import { useNow } from '../useNow';
 
 interface NextNotificationPreviewProps {
   /** The reminder that the form's values apply to. */
@@ -24,7 +24,7 @@ interface NextNotificationPreviewProps {
 export function NextNotificationPreview({ reminder, control }: NextNotificationPreviewProps) {
   const localizer = useLocalizer();
   const { t, formatDate } = localizer;
-  const { clock } = useServices();
+  const now = useNow();
   const dateOptions = { currentYear: getYear(useToday()) };
   const timingSchema = useMemo(() => createTimingSchema(localizer), [localizer]);
   const timing = timingSchema.safeParse(useWatch({ control })).data;
@@ -33,7 +33,7 @@ export function NextNotificationPreview({ reminder, control }: NextNotificationP
     return <Notice tone="warning" icon="pause-circle" message={t('payments.form.previewPaused')} />;
   if (!timing) return null;
 
-  const notification = getNextNotification(applyFormValues(reminder, timing), clock.getNow());
+  const notification = getNextNotification(applyFormValues(reminder, timing), now);
   if (!notification?.payment)
     return <Notice tone="warning" message={t('payments.form.previewEnded')} />;
   return (

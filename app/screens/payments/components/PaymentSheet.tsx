@@ -5,18 +5,18 @@ import { type QuickAction, QuickActions } from '../../../components/QuickActions
 import { Sheet, type SheetProps } from '../../../components/Sheet';
 import { ValueRow } from '../../../components/ValueRow';
 import { useLocalizer } from '../../../context/LocalizerContext';
-import { useServices } from '../../../context/ServicesContext';
 import { useToday } from '../../../context/TodayContext';
 import type { CurrentPayment } from '../../../domain/payments/currentPayments';
 import { getNextNotification } from '../../../domain/payments/notificationPlan';
 import { getMonth, getYear } from '../../../utils/isoDate';
+import { useNow } from '../useNow';
 import { useReminderActions } from '../useReminderActions';
 
 function PaymentDetails({ payment: { reminder, status, dueDate } }: { payment: CurrentPayment }) {
   const { t, formatDate, formatMonth, formatMoney } = useLocalizer();
-  const { clock } = useServices();
+  const now = useNow();
   const dateOptions = { currentYear: getYear(useToday()), showsWeekday: true };
-  const notification = getNextNotification(reminder, clock.getNow());
+  const notification = getNextNotification(reminder, now);
   return (
     <DividedList>
       {status !== 'ended' && (
