@@ -34,7 +34,7 @@ describe('the list', () => {
 
   test('shows no total when no payment has an amount', async () => {
     await renderPayments([{ dueDay: 12 }]);
-    expect(screen.getByText('1 payment has no amount')).toBeOnTheScreen();
+    expect(screen.getByText('Add amounts to see the total')).toBeOnTheScreen();
     expect(screen.queryByText('₺0')).toBeNull();
   });
 

@@ -18,10 +18,10 @@ export function DueTotalCard({ total, hasPayday }: { total: DueTotal; hasPayday:
 
   function formatSummary() {
     if (paymentCount === 0) return t('payments.total.noPayments');
+    if (showsCountOnly) return t('payments.total.noAmounts');
     const countText = t('payments.total.paymentCount', { count: paymentCount });
     if (unknownAmountCount === 0) return countText;
-    const unknownText = t('payments.total.unknownAmounts', { count: unknownAmountCount });
-    return showsCountOnly ? unknownText : `${countText} · ${unknownText}`;
+    return `${countText} · ${t('payments.total.unknownAmounts', { count: unknownAmountCount })}`;
   }
 
   return (
@@ -35,7 +35,9 @@ export function DueTotalCard({ total, hasPayday }: { total: DueTotal; hasPayday:
         <Figure
           color="on-brand"
           value={showsCountOnly ? formatNumber(paymentCount) : formatMoney(totalKurus)}
-          unit={showsCountOnly ? t('payments.total.paymentUnit') : undefined}
+          unit={
+            showsCountOnly ? t('payments.total.paymentUnit', { count: paymentCount }) : undefined
+          }
         />
         <Text weight="semibold" color="on-brand">
           {formatSummary()}

@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import type { IconName } from '../../../components/Icon';
 import { IconCircle } from '../../../components/IconCircle';
 import { Pill } from '../../../components/Pill';
@@ -27,6 +27,9 @@ const STATUS_STYLES = {
 
 const DUE_SOON_DAYS = 3;
 
+/** The screen width, at a font scale of 1, below which the status moves under the text. */
+const MINIMUM_WIDTH_FOR_STATUS_COLUMN = 300;
+
 function StatusPill({ payment: { status, dueDate } }: { payment: CurrentPayment }) {
   const { t } = useLocalizer();
   const today = useToday();
@@ -51,6 +54,8 @@ interface PaymentRowProps {
 export const PaymentRow = memo(function PaymentRow({ payment, onPress }: PaymentRowProps) {
   const { t, formatDate, formatMonth, formatMoney } = useLocalizer();
   const today = useToday();
+  const { width, fontScale } = useWindowDimensions();
+  const hasStatusColumn = width / fontScale >= MINIMUM_WIDTH_FOR_STATUS_COLUMN;
   const { reminder, status, dueDate } = payment;
 
   function formatSchedule() {
@@ -77,8 +82,13 @@ export const PaymentRow = memo(function PaymentRow({ payment, onPress }: Payment
         <Text variant="footnote" color="muted">
           {formatSchedule()}
         </Text>
+        {!hasStatusColumn && (
+          <View className="items-start pt-1">
+            <StatusPill payment={payment} />
+          </View>
+        )}
       </View>
-      <StatusPill payment={payment} />
+      {hasStatusColumn && <StatusPill payment={payment} />}
     </Touchable>
   );
 });
