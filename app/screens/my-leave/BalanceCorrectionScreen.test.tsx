@@ -24,7 +24,7 @@ test('deducts planned leave that HR has not counted', async () => {
   await renderCorrection();
   await typeText(FIELD_LABEL, '25');
   await setSwitch('My planned leave is not deducted yet', true);
-  expect(readLine('Remaining')).toBe('Remaining 22 days');
+  expect(readLine('Remaining')).toBe('Remaining 22\u00A0days');
 });
 
 test('refuses text that is not a number', async () => {

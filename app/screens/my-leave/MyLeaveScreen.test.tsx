@@ -71,10 +71,24 @@ test('asks for a missing hire date', async () => {
   expect(screen.getByRole('button', { name: 'Set hire date' })).toBeOnTheScreen();
 });
 
-test('explains a negative balance', async () => {
+test('says that the next accrual covers a negative balance', async () => {
   await renderWithLeave({ records: [{ start: '2027-10-01', end: '2027-11-05', days: 24.5 }] });
   expect(
-    screen.getByText(/by 4.5 days. 24.5 planned days fall after your new leave arrives.$/),
+    screen.getByText(
+      /by 4.5 days. 20 new days arrive on 2 September 2027 and cover the difference.$/,
+    ),
+  ).toBeOnTheScreen();
+});
+
+test('counts the days after the next accrual when it does not cover a negative balance', async () => {
+  await renderWithLeave({
+    records: [
+      { start: '2027-06-01', end: '2027-06-30', days: 22 },
+      { start: '2027-10-04', end: '2027-10-05', days: 2 },
+    ],
+  });
+  expect(
+    screen.getByText(/by 4 days. 2 planned days fall after your new leave arrives.$/),
   ).toBeOnTheScreen();
 });
 
