@@ -43,6 +43,11 @@ export const scenes: Scene[] = [
   },
   { name: 'payments-actions', parameters: LIST, prepare: ({ press }) => press('Taşıt kredisi') },
   { name: 'payments-form-new', parameters: FORM },
+  {
+    name: 'payments-form-due-tomorrow',
+    parameters: FORM,
+    prepare: ({ t, typeText }) => typeText(t('payments.form.dueDay'), '11'),
+  },
   { name: 'payments-form-loan', parameters: { ...FORM, params: { reminderId: 'reminder-25' } } },
   {
     name: 'payments-form-error',

@@ -72,6 +72,7 @@ export const payments: Translation<typeof source> = {
     lastMonth: 'Month of the last instalment',
     nextNotification: 'Next reminder: %{date}',
     previewDueDate: 'At 09:00, for the payment due on %{date}.',
+    previewPassed: 'The reminder time for the %{date} payment has passed.',
     previewPaused: 'This reminder is paused. It stays silent until you resume it.',
     previewEnded: 'The time to remind you of the last instalment has passed.',
   },

@@ -75,6 +75,12 @@ test('the form shows when the next reminder fires', async () => {
   expect(screen.getByText('Next reminder: 15 January')).toBeOnTheScreen();
 });
 
+test('the form says that the reminder time of the nearest payment has passed', async () => {
+  await openNewForm();
+  await typeText('Due day', '11');
+  expect(screen.getByText(/for the 11 January payment has passed\.$/)).toBeOnTheScreen();
+});
+
 test('the next reminder follows the clock when the app returns to the foreground', async () => {
   const { clock } = await openNewForm();
   clock.now = toIstanbulInstant('2027-01-18', 10);

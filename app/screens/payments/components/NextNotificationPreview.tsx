@@ -3,6 +3,7 @@ import { type Control, useWatch } from 'react-hook-form';
 import { Notice } from '../../../components/Notice';
 import { useLocalizer } from '../../../context/LocalizerContext';
 import { useToday } from '../../../context/TodayContext';
+import { getCurrentPayment } from '../../../domain/payments/currentPayments';
 import { getNextNotification } from '../../../domain/payments/notificationPlan';
 import type { PaymentReminder } from '../../../domain/payments/paymentReminder';
 import { getYear } from '../../../utils/isoDate';
@@ -25,7 +26,8 @@ export function NextNotificationPreview({ reminder, control }: NextNotificationP
   const localizer = useLocalizer();
   const { t, formatDate } = localizer;
   const now = useNow();
-  const dateOptions = { currentYear: getYear(useToday()) };
+  const today = useToday();
+  const dateOptions = { currentYear: getYear(today) };
   const timingSchema = useMemo(() => createTimingSchema(localizer), [localizer]);
   const timing = timingSchema.safeParse(useWatch({ control })).data;
 
@@ -33,9 +35,18 @@ export function NextNotificationPreview({ reminder, control }: NextNotificationP
     return <Notice tone="warning" icon="pause-circle" message={t('payments.form.previewPaused')} />;
   if (!timing) return null;
 
-  const notification = getNextNotification(applyFormValues(reminder, timing), now);
+  const editedReminder = applyFormValues(reminder, timing);
+  const notification = getNextNotification(editedReminder, now);
   if (!notification?.payment)
     return <Notice tone="warning" message={t('payments.form.previewEnded')} />;
+
+  const { dueDate } = notification.payment;
+  const sentences = [t('payments.form.previewDueDate', { date: formatDate(dueDate, dateOptions) })];
+  const currentPayment = getCurrentPayment(editedReminder, today);
+  if (currentPayment.status === 'unpaid' && currentPayment.dueDate < dueDate)
+    sentences.push(
+      t('payments.form.previewPassed', { date: formatDate(currentPayment.dueDate, dateOptions) }),
+    );
   return (
     <Notice
       tone="info"
@@ -43,9 +54,7 @@ export function NextNotificationPreview({ reminder, control }: NextNotificationP
       title={t('payments.form.nextNotification', {
         date: formatDate(notification.date, dateOptions),
       })}
-      message={t('payments.form.previewDueDate', {
-        date: formatDate(notification.payment.dueDate, dateOptions),
-      })}
+      message={sentences.join(' ')}
     />
   );
 }
