@@ -114,7 +114,7 @@ export const leave = {
     calendarDays: 'Rapor takvim günüyle sayılır, yıllık izninden düşmez.',
     sickRefund: 'Yıllık izne denk gelen raporlu %{count} gün bakiyene geri eklenir.',
     historyOnly: 'Takip başlangıcından (%{date}) önce olduğu için bakiyeni etkilemez.',
-    keptDayCount: 'Gün sayısı, izni kaydettiğin sıradaki çalışma düzenine göre hesaplandı.',
+    keptDayCount: 'Gün sayısı, izni kaydettiğin tarihteki çalışma düzenine göre hesaplandı.',
     recount: 'Yeniden hesapla: %{count} gün',
     moreDays: '%{count} gün daha',
     restDay: 'Hafta tatili',

@@ -54,7 +54,7 @@ export function NextNotificationPreview({ reminder, control }: NextNotificationP
       title={t('payments.form.nextNotification', {
         date: formatDate(notification.date, dateOptions),
       })}
-      message={sentences.join(' ')}
+      message={sentences.join('\n')}
     />
   );
 }
