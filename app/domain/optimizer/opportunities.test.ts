@@ -106,7 +106,7 @@ test('tags a run that overlaps a school break while the preference is off', () =
   expect(findGroups()[0].bestOpportunity.schoolBreak.kind).toBe('midterm');
 });
 
-test('ranks runs in a school break first and gives a break without a holiday its own card', () => {
+test('ranks the cards in a school break first', () => {
   expect(
     findGroups({ prefersSchoolBreaks: true })
       .slice(0, 5)
@@ -118,6 +118,18 @@ test('ranks runs in a school break first and gives a break without a holiday its
     'schoolBreak/2027-01-25',
     'republic/2027-10-29',
   ]);
+});
+
+test('gives a school break without a holiday its own card', () => {
+  const groups = findGroups({ prefersSchoolBreaks: true }).filter(
+    ({ kind }) => kind === 'schoolBreak',
+  );
+  expect(groups.map(({ schoolBreak }) => schoolBreak.kind)).toEqual(['semester']);
+});
+
+test('the ordinary card selects its best ratio while school breaks are preferred', () => {
+  const group = findGroups({ budgetDays: 26, prefersSchoolBreaks: true }).at(-1);
+  expect(group.bestOpportunity).toMatchObject({ leaveDays: 1, daysOff: 3 });
 });
 
 test('lists an identical run once', () => {

@@ -117,5 +117,9 @@ export function findOpportunities(
     ...schoolBreakDrafts,
     ordinaryDraft,
   ]);
-  return [...rankGroups(drafts.slice(0, -1), compare), ...rankGroups(drafts.slice(-1), compare)];
+  // An ordinary run reaches a school break only by being long, so that card ignores the preference.
+  return [
+    ...rankGroups(drafts.slice(0, -1), compare),
+    ...rankGroups(drafts.slice(-1), compareByRatio),
+  ];
 }
