@@ -2,7 +2,6 @@ import { useMemo, useState } from 'react';
 import { useUserData } from '../../../context/StoreContext';
 import { createBookedPlan } from '../../../domain/leave/bookedPlan';
 import type { Opportunity } from '../../../domain/optimizer/opportunity';
-import { MINIMUM_BUDGET_DAYS } from '../../../domain/optimizer/optimizerSettings';
 import type { YearPlan } from '../../../domain/optimizer/yearPlan';
 import { useLeaveBalance } from '../../../hooks/useLeaveBalance';
 import { useOpportunityRecords } from '../../../hooks/useOpportunityRecords';
@@ -10,6 +9,9 @@ import { getYear } from '../../../utils/isoDate';
 import type { OptimizerQuery } from './useOptimizerQuery';
 
 const NO_OPPORTUNITIES: readonly Opportunity[] = [];
+
+/** A plan often leaves half a day of the balance, which fits no further break. */
+const MINIMUM_PLANNABLE_DAYS = 1;
 
 interface AddedPlan {
   addedPlan: YearPlan | null;
@@ -21,7 +23,7 @@ interface AddedPlan {
 /**
  * Adding a plan books its dates, and the optimizer would at once plan the same budget around them.
  * This returns the added plan for `year` instead, for as long as all of its records exist. Failing
- * that, as after a restart, the year's bookings are the plan when no balance is left.
+ * that, as after a restart, the year's bookings are the plan when less than a day is left.
  */
 export function useAddedPlan({ calendar, year, today }: OptimizerQuery): AddedPlan {
   const [plan, setAddedPlan] = useState<YearPlan | null>(null);
@@ -35,7 +37,7 @@ export function useAddedPlan({ calendar, year, today }: OptimizerQuery): AddedPl
 
   const showsBookings =
     balance !== null &&
-    balance.remainingDays < MINIMUM_BUDGET_DAYS &&
+    balance.remainingDays < MINIMUM_PLANNABLE_DAYS &&
     !dismissedYears.includes(year);
   const bookedPlan = useMemo(
     () => (showsBookings ? createBookedPlan(calendar, records, { year, today }) : null),

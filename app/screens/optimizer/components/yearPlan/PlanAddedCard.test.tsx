@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { createLeaveRecord } from '../../../../../dev/sampleProfiles';
 import { listEventDates } from '../../../../../test/leaveActions';
 import {
   createEmployee,
@@ -118,4 +119,10 @@ describe('after a restart with the whole balance booked', () => {
 
     expect(getBudgetText()).toBe('0.5');
   });
+});
+
+it('shows the bookings as the added plan when half a day of the balance is left', async () => {
+  const leaveRecords = [createLeaveRecord({ start: '2027-10-18', end: '2027-11-05', days: 13.5 })];
+  await renderYearPlan({}, { userData: { ...createEmployee('2024-09-02'), leaveRecords } });
+  expect(screen.getByText('Your plan is set')).toBeOnTheScreen();
 });
