@@ -17,8 +17,8 @@ export const yearPlan: Translation<typeof source> = {
   tenDayLeaveHint: 'As Labour Law art. 56 requires',
   tenDayLeaveBooked: 'Your booked leave meets this: %{dates}',
   summary: {
-    one: '%{count} break of %{longestDays} days',
-    other: '%{count} breaks · longest %{longestDays} days',
+    one: '%{count} break of %{longest}',
+    other: '%{count} breaks · longest %{longest}',
   },
   share: 'Share the plan as an image',
   plannedAround: 'This plan comes on top of your booked leave.',
@@ -30,7 +30,7 @@ export const yearPlan: Translation<typeof source> = {
   overview: 'Calendar for %{year}. Months with a break: %{months}',
   restInBreak: 'Part of a break',
   breaks: 'Your breaks',
-  dayUnit: 'days',
+  dayUnit: { one: 'day', other: 'days' },
   breakSummary: {
     one: '%{name} · %{count} leave\u00A0day',
     other: '%{name} · %{count} leave\u00A0days',
@@ -43,9 +43,9 @@ export const yearPlan: Translation<typeof source> = {
   restore: 'Restore: %{dates}',
   leftover: {
     title: { one: '%{count} leave day is left over', other: '%{count} leave days are left over' },
-    message: 'Under these rules that adds no more days off. You can keep it for later.',
+    message: 'Using it in this plan adds no days off. You can keep it for later.',
   },
-  tryMostDaysOff: 'Try the plan with most days',
+  tryMostDaysOff: 'Try “Most days”',
   noPlan: {
     title: 'No plan fits',
     tenDayMessage:

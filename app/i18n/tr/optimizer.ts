@@ -3,9 +3,9 @@ export const optimizer = {
   year: 'Yıl',
   views: { label: 'Görünüm', ranking: 'Sıralama', yearPlan: 'Yıllık plan' },
   leaveUnit: { one: 'gün izin', other: 'gün izin' },
-  daysOffUnit: 'gün tatil',
+  daysOffUnit: { one: 'gün tatil', other: 'gün tatil' },
   withLeave: '%{count} gün izinle',
-  exchange: '%{count} gün izinle %{daysOff} gün tatil',
+  exchange: '%{count} gün izinle %{daysOff} %{unit}',
   ratio: '%{ratio}× verim',
   planYear: '%{year} yılını planla',
   names: {
@@ -27,11 +27,8 @@ export const optimizer = {
     bridgesEvesHint: 'Yarım günlük arifelere de izin yazılır',
     schoolBreaks: 'Okul tatilleri',
     schoolBreaksHint: 'Okul tatiline denk gelenler üstte sıralanır',
-    employer: 'İş yeri kuralları',
     employerHint: 'Cumartesi, arife ve bayram mesaisi',
-    companyDaysOff: 'Şirket tatilleri',
     companyDaysOffHint: 'İdari izin gibi, izinden düşmeyen günler',
-    blockedDates: 'İzne kapalı günler',
     blockedDatesHint: 'Bu günlere izin önerilmez',
   },
   ranking: {

@@ -13,7 +13,7 @@ export const yearPlan = {
   tenDayLeave: 'Bir iznim en az 10 gün olsun',
   tenDayLeaveHint: 'İş Kanunu md. 56 gereği',
   tenDayLeaveBooked: 'Kayıtlı iznin bu şartı karşılıyor: %{dates}',
-  summary: '%{count} tatil · en uzunu %{longestDays} gün',
+  summary: '%{count} tatil · en uzunu %{longest}',
   share: 'Planı görsel olarak paylaş',
   plannedAround: 'Bu plan, kayıtlı izinlerine ek olarak hesaplandı.',
   overBalance: 'Bu plan kalan iznini %{count} gün aşıyor.',
@@ -21,7 +21,7 @@ export const yearPlan = {
   overview: '%{year} takvimi. Tatil olan aylar: %{months}',
   restInBreak: 'Tatile dahil',
   breaks: 'Tatillerin',
-  dayUnit: 'gün',
+  dayUnit: { one: 'gün', other: 'gün' },
   breakSummary: '%{name} · %{count} gün\u00A0izin',
   addAll: 'Tümünü İzinlerime ekle',
   exclude: 'Plandan çıkar: %{dates}',
@@ -31,14 +31,14 @@ export const yearPlan = {
   restore: 'Geri getir: %{dates}',
   leftover: {
     title: 'Artan izin: %{count} gün',
-    message: 'Bu kurallarla tatilini daha fazla uzatmıyor. Sonraya saklayabilirsin.',
+    message: 'Bu planda kullansan da tatilin uzamıyor. Sonraya saklayabilirsin.',
   },
-  tryMostDaysOff: 'En çok gün planını dene',
+  tryMostDaysOff: '“En çok gün” ile dene',
   noPlan: {
-    title: 'Uyan bir plan yok',
+    title: 'Uygun plan bulunamadı',
     tenDayMessage:
-      'Bu plana tek parça 10 günlük izin sığmıyor. İzin gününü artır ya da bu şartı kaldır.',
-    message: 'Yılın kalanında bu izne uyan bir tatil yok. İzin gününü artırmayı dene.',
+      'Bu plana tek parça 10 günlük izin sığmıyor. Gün sayısını artır ya da bu şartı kaldır.',
+    message: 'Yılın kalanında bu kadar izinle tatil çıkmıyor. Gün sayısını artırmayı dene.',
     dropTenDayLeave: '10 gün şartını kaldır',
   },
   added: {

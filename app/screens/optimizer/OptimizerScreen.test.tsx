@@ -181,6 +181,14 @@ describe('options', () => {
     expect(listBreakLabels()[1]).toMatch('Democracy Day');
   });
 
+  it('names a school break once on its own card', async () => {
+    await renderOptimizer(
+      { budgetDays: 4, prefersSchoolBreaks: true },
+      { userData: { blockedDates: ['2027-03-08', '2027-03-12'] } },
+    );
+    expect(screen.getAllByText('Semester break')).toHaveLength(1);
+  });
+
   it.each(['Employer rules', 'Company days off', 'Blocked dates'])('links to %s', async (name) => {
     await renderOptimizer();
 

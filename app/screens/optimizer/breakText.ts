@@ -25,7 +25,8 @@ export function describeExchange(
   { t }: Localizer,
   { leaveDays, daysOff }: Pick<Opportunity, 'leaveDays' | 'daysOff'>,
 ): string {
-  return t('optimizer.exchange', { count: leaveDays, daysOff });
+  const unit = t('optimizer.daysOffUnit', { count: daysOff });
+  return t('optimizer.exchange', { count: leaveDays, daysOff, unit });
 }
 
 /** `1.5 → 9`. */

@@ -14,6 +14,7 @@ import {
 } from '../../../domain/optimizer/optimizerSettings';
 import { createNumberSchema, parseField } from '../../../i18n/fieldSchemas';
 import type { Localizer } from '../../../i18n/localizer';
+import { useWidthClass } from '../hooks/useWidthClass';
 import { Stepper } from './Stepper';
 
 const BUDGET_RANGE = { minimum: MINIMUM_BUDGET_DAYS, maximum: MAXIMUM_BUDGET_DAYS };
@@ -39,7 +40,7 @@ function BudgetLabel({ budgetDays, remainingDays, onChange }: BudgetCardProps) {
   const { t } = useLocalizer();
   const canReset = remainingDays !== null && budgetDays !== getDefaultBudgetDays(remainingDays);
   const props = {
-    className: 'min-h-11 flex-1 justify-center',
+    className: 'min-h-11 shrink grow justify-center',
     children: (
       <>
         <Text weight="semibold">{t('optimizer.budget.title')}</Text>
@@ -72,6 +73,7 @@ export function BudgetCard({ budgetDays, remainingDays, onChange }: BudgetCardPr
   const [typedText, setTypedText] = useState<string | null>(null);
   const error = typedText === null ? undefined : parseField(schema, typedText).error;
   const label = localizer.t('optimizer.budget.field');
+  const isStacked = useWidthClass() === 'minimal';
 
   function replaceBudget(days: number | null) {
     setTypedText(null);
@@ -90,7 +92,7 @@ export function BudgetCard({ budgetDays, remainingDays, onChange }: BudgetCardPr
 
   return (
     <Card padding="none" className="gap-2 py-3 pl-4 pr-3">
-      <View className="flex-row items-center gap-1">
+      <View className={isStacked ? 'gap-2' : 'flex-row items-center gap-1'}>
         <BudgetLabel
           budgetDays={budgetDays}
           remainingDays={remainingDays}
@@ -112,7 +114,7 @@ export function BudgetCard({ budgetDays, remainingDays, onChange }: BudgetCardPr
             allowFontScaling={false}
             onChangeText={handleChangeText}
             onBlur={handleBlur}
-            className={`h-11 w-[62px] rounded-xl border p-0 font-bold text-[22px] text-foreground ${error === undefined ? 'border-border focus:border-primary' : 'border-danger focus:border-danger'}`}
+            className={`h-11 w-[62px] grow rounded-xl border p-0 font-bold text-[22px] text-foreground ${error === undefined ? 'border-border focus:border-primary' : 'border-danger focus:border-danger'}`}
             style={INPUT_STYLE}
           />
         </Stepper>

@@ -6,8 +6,8 @@ import { useLocalizer } from '../../../context/LocalizerContext';
 import { useToday } from '../../../context/TodayContext';
 import type { OptimizerSettings } from '../../../domain/optimizer/optimizerSettings';
 import { listPlanningYears } from '../../../domain/optimizer/planningYears';
-import { useIsNarrowScreen } from '../hooks/useIsNarrowScreen';
 import type { UpdateSettings } from '../hooks/useOptimizerSettings';
+import { useWidthClass } from '../hooks/useWidthClass';
 import { OptionsButton } from './OptionsButton';
 
 const VIEWS = [
@@ -33,12 +33,20 @@ export function OptimizerHeader({
   onViewChange,
 }: OptimizerHeaderProps) {
   const { t } = useLocalizer();
-  const isNarrow = useIsNarrowScreen();
+  const widthClass = useWidthClass();
   const years = listPlanningYears(useToday());
+  const isMinimal = widthClass === 'minimal';
+  const optionsButton = (
+    <OptionsButton
+      showsSchoolBreaks={view === 'ranking'}
+      settings={settings}
+      updateSettings={updateSettings}
+    />
+  );
   return (
     <>
       <TabHeader
-        title={t(isNarrow ? 'common.tabs.optimizer' : 'optimizer.title')}
+        title={t(widthClass === 'regular' ? 'optimizer.title' : 'common.tabs.optimizer')}
         actions={
           <>
             <DropdownPill
@@ -47,24 +55,24 @@ export function OptimizerHeader({
               value={year}
               onChange={(selectedYear) => updateSettings({ year: selectedYear })}
             />
-            <OptionsButton
-              showsSchoolBreaks={view === 'ranking'}
-              settings={settings}
-              updateSettings={updateSettings}
-            />
+            {!isMinimal && optionsButton}
           </>
         }
       />
-      <View className="px-4 pb-2.5 pt-0.5">
-        <PillTabs
-          label={t('optimizer.views.label')}
-          options={VIEWS.map((option) => ({
-            ...option,
-            label: t(`optimizer.views.${option.value}`),
-          }))}
-          value={view}
-          onChange={onViewChange}
-        />
+      <View className="flex-row items-center gap-2 px-4 pb-2.5 pt-0.5">
+        <View className="flex-1">
+          <PillTabs
+            label={t('optimizer.views.label')}
+            options={VIEWS.map(({ value, ...icons }) => ({
+              value,
+              label: t(`optimizer.views.${value}`),
+              ...(!isMinimal && icons),
+            }))}
+            value={view}
+            onChange={onViewChange}
+          />
+        </View>
+        {isMinimal && optionsButton}
       </View>
     </>
   );

@@ -6,13 +6,12 @@ import { ListRow } from '../../../components/ListRow';
 import { Sheet } from '../../../components/Sheet';
 import { SwitchRow } from '../../../components/SwitchRow';
 import { useLocalizer } from '../../../context/LocalizerContext';
+import type { MarkedList } from '../../../domain/calendar/markedDates';
 import type { OptimizerSettings } from '../../../domain/optimizer/optimizerSettings';
+import { MARKED_LIST_STYLES } from '../../settings/markedListStyles';
 import type { UpdateSettings } from '../hooks/useOptimizerSettings';
 
-const DATE_LISTS = [
-  { list: 'companyDaysOff', icon: 'business-outline', accent: 'green' },
-  { list: 'blockedDates', icon: 'ban-outline', accent: 'red' },
-] as const;
+const MARKED_LISTS: readonly MarkedList[] = ['companyDaysOff', 'blockedDates'];
 
 interface OptionsButtonProps {
   settings: OptimizerSettings;
@@ -33,7 +32,7 @@ export function OptionsButton({ settings, updateSettings, showsSchoolBreaks }: O
     navigation.navigate('EmployerSettings');
   }
 
-  function openMarkedDates(list: (typeof DATE_LISTS)[number]['list']) {
+  function openMarkedDates(list: MarkedList) {
     setIsOpen(false);
     navigation.navigate('MarkedDates', { list });
   }
@@ -63,16 +62,16 @@ export function OptionsButton({ settings, updateSettings, showsSchoolBreaks }: O
           )}
           <ListRow
             icon="briefcase-outline"
-            title={t('optimizer.options.employer')}
+            accent="violet"
+            title={t('settings.employer.title')}
             subtitle={t('optimizer.options.employerHint')}
             onPress={openEmployerSettings}
           />
-          {DATE_LISTS.map(({ list, icon, accent }) => (
+          {MARKED_LISTS.map((list) => (
             <ListRow
               key={list}
-              icon={icon}
-              accent={accent}
-              title={t(`optimizer.options.${list}`)}
+              {...MARKED_LIST_STYLES[list]}
+              title={t(`settings.markedDates.${list}.title`)}
               subtitle={t(`optimizer.options.${list}Hint`)}
               onPress={() => openMarkedDates(list)}
             />

@@ -42,7 +42,7 @@ export function OpportunityHero({ opportunity }: { opportunity: Opportunity }) {
         <View className="h-14 justify-center">
           <Icon name="arrow-forward" size={24} color="on-brand" />
         </View>
-        <HeroFigure value={String(daysOff)} unit={t('optimizer.daysOffUnit')} />
+        <HeroFigure value={String(daysOff)} unit={t('optimizer.daysOffUnit', { count: daysOff })} />
       </View>
       <Pill
         accent="onBrand"

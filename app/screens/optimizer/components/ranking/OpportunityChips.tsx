@@ -38,7 +38,7 @@ export function OpportunityChips({
               aria-checked={isSelected}
               hasHaptic
               onPress={() => onSelect(opportunity)}
-              className="min-h-11 justify-center"
+              className="min-h-11 justify-center py-1"
             >
               <View
                 className={`rounded-full border px-2.5 py-1.5 ${isSelected ? 'border-primary bg-blue-tint' : 'border-transparent bg-gray-tint'}`}

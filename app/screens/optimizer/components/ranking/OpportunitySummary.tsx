@@ -32,13 +32,9 @@ export function OpportunitySummary({
   const { leaveDays, daysOff, ratio, leaveRange, schoolBreak } = opportunity;
   const ratioText = t('optimizer.ratio', { ratio: formatNumber(ratio, 1) });
   const schoolBreakName = schoolBreak && t(`holidays.schoolBreaks.${schoolBreak.kind}`);
-  const labelParts = [
-    name,
-    dates,
-    describeExchange(localizer, opportunity),
-    ratioText,
-    schoolBreakName,
-  ];
+  // A school break's own card already has its name as the title.
+  const tagText = schoolBreakName === name ? null : schoolBreakName;
+  const labelParts = [name, dates, describeExchange(localizer, opportunity), ratioText, tagText];
   return (
     <Touchable
       aria-label={labelParts.filter(Boolean).join(', ')}
@@ -56,8 +52,8 @@ export function OpportunitySummary({
           <Text variant="footnote" color="muted">
             {dates}
           </Text>
-          {schoolBreakName !== null && (
-            <Pill accent="violet" className="mt-1" icon="school-outline" label={schoolBreakName} />
+          {tagText !== null && (
+            <Pill accent="violet" className="mt-1" icon="school-outline" label={tagText} />
           )}
         </View>
       </View>
@@ -72,7 +68,7 @@ export function OpportunitySummary({
           size="figure"
           color="primary"
           value={String(daysOff)}
-          unit={t('optimizer.daysOffUnit')}
+          unit={t('optimizer.daysOffUnit', { count: daysOff })}
         />
       </View>
       <DayStrip days={categorizeDays(calendar, opportunity, leaveRange)} />

@@ -56,7 +56,7 @@ export function StoryCanvas({ ref, heading, plan }: StoryCanvasProps) {
             {plan.daysOff}
           </StoryText>
           <StoryText size={28} weight="bold">
-            {t('optimizer.daysOffUnit')}
+            {t('optimizer.daysOffUnit', { count: plan.daysOff })}
           </StoryText>
         </View>
         <StoryBreakList opportunities={plan.opportunities} />

@@ -33,18 +33,18 @@ export const BreakRow = memo(function BreakRow({
   });
   return (
     <CardSegment isFirst={isFirst} isLast={isLast}>
-      <View className="-mr-2 flex-row items-center">
+      <View className={`flex-row items-center ${onExclude ? '-mr-2' : ''}`}>
         <Touchable
           aria-label={[name, dates, describeExchange(localizer, opportunity)].join(', ')}
           onPress={() => navigation.navigate('OpportunityDetail', { opportunity })}
           className="flex-1 flex-row items-center gap-3 py-3"
         >
-          <View className="min-h-11 min-w-11 items-center justify-center rounded-xl bg-blue-tint px-1">
+          <View className="min-h-11 min-w-11 items-center justify-center rounded-xl bg-blue-tint px-1 py-1">
             <Text variant="heading" weight="bold" color="blue-strong">
               {opportunity.daysOff}
             </Text>
             <Text variant="caption" color="blue-strong" className="-mt-1">
-              {t('yearPlan.dayUnit')}
+              {t('yearPlan.dayUnit', { count: opportunity.daysOff })}
             </Text>
           </View>
           <View className="flex-1">

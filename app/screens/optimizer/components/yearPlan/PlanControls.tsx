@@ -8,6 +8,7 @@ import {
 } from '../../../../domain/optimizer/optimizerSettings';
 import type { UpdateSettings } from '../../hooks/useOptimizerSettings';
 import { useTenDayLeave } from '../../hooks/useTenDayLeave';
+import { useWidthClass } from '../../hooks/useWidthClass';
 
 interface PlanControlsProps {
   year: number;
@@ -17,6 +18,7 @@ interface PlanControlsProps {
 
 export function PlanControls({ year, settings, updateSettings }: PlanControlsProps) {
   const { t, formatDateRange } = useLocalizer();
+  const widthClass = useWidthClass();
   const tenDayLeave = useTenDayLeave(year);
   const tenDayHint = tenDayLeave
     ? t('yearPlan.tenDayLeaveBooked', {
@@ -26,6 +28,7 @@ export function PlanControls({ year, settings, updateSettings }: PlanControlsPro
   return (
     <>
       <ChipGroup
+        layout={widthClass === 'regular' ? 'scroll' : 'wrap'}
         label={t('yearPlan.strategy')}
         options={PLAN_STRATEGIES.map((value) => ({
           value,

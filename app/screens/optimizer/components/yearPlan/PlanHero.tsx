@@ -16,9 +16,16 @@ export function PlanHero({ plan, year }: { plan: YearPlan; year: number }) {
     <HeroCard className="flex-row items-center gap-3">
       <View accessible className="flex-1">
         <Text color="on-brand-muted">{t('optimizer.withLeave', { count: plan.leaveDays })}</Text>
-        <Figure color="on-brand" value={String(plan.daysOff)} unit={t('optimizer.daysOffUnit')} />
+        <Figure
+          color="on-brand"
+          value={String(plan.daysOff)}
+          unit={t('optimizer.daysOffUnit', { count: plan.daysOff })}
+        />
         <Text variant="footnote" color="on-brand-muted">
-          {t('yearPlan.summary', { count: opportunities.length, longestDays })}
+          {t('yearPlan.summary', {
+            count: opportunities.length,
+            longest: t('common.dayCount', { count: longestDays }),
+          })}
         </Text>
       </View>
       <IconButton

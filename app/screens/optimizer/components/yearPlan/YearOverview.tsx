@@ -8,7 +8,7 @@ import { useTheme } from '../../../../context/ThemeContext';
 import type { ColorName } from '../../../../context/themeTokens';
 import type { WorkCalendar } from '../../../../domain/calendar/workCalendar';
 import type { Opportunity } from '../../../../domain/optimizer/opportunity';
-import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
+import { useWidthClass } from '../../hooks/useWidthClass';
 import { Legend } from '../Legend';
 import {
   CELL_SIZE,
@@ -69,7 +69,7 @@ interface YearOverviewProps {
 export function YearOverview({ calendar, year, opportunities }: YearOverviewProps) {
   const { t, getMonthName } = useLocalizer();
   const { colors } = useTheme();
-  const nameWidth = useIsNarrowScreen() ? 'short' : 'long';
+  const nameWidth = useWidthClass() === 'regular' ? 'long' : 'short';
   const months = MONTHS.map((month) => ({
     month,
     paths: createMonthPaths(calendar, year, month, opportunities),

@@ -33,6 +33,14 @@ describe('plan', () => {
     expect(screen.getByText('41')).toBeOnTheScreen();
   });
 
+  it('uses the singular for a single day off', async () => {
+    await renderYearPlan(
+      { budgetDays: 1, strategy: 'mostDaysOff' },
+      { today: '2027-12-28', userData: { blockedDates: ['2027-12-30', '2027-12-31'] } },
+    );
+    expect(screen.getByText('day off')).toBeOnTheScreen();
+  });
+
   it('has no school holiday option', async () => {
     await renderYearPlan();
 

@@ -1,0 +1,15 @@
+import { useWindowDimensions } from 'react-native';
+
+const MINIMUM_REGULAR_WIDTH = 375;
+const MINIMUM_NARROW_WIDTH = 280;
+
+/**
+ * Classifies the window's width divided by the font scale. `narrow` calls for shorter labels, and
+ * `minimal` also for fewer controls in a row.
+ */
+export function useWidthClass(): 'regular' | 'narrow' | 'minimal' {
+  const { width, fontScale } = useWindowDimensions();
+  const relativeWidth = width / fontScale;
+  if (relativeWidth >= MINIMUM_REGULAR_WIDTH) return 'regular';
+  return relativeWidth >= MINIMUM_NARROW_WIDTH ? 'narrow' : 'minimal';
+}
