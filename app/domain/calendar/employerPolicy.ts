@@ -16,3 +16,10 @@ export const DEFAULT_EMPLOYER_POLICY: EmployerPolicy = {
   worksOnPublicHolidays: false,
   contractualLeaveDays: null,
 };
+
+/** The boolean fields of `EmployerPolicy`. */
+export const POLICY_SWITCHES = [
+  'countsSaturdayAsLeave',
+  'countsEveAsFullDay',
+  'worksOnPublicHolidays',
+] as const;

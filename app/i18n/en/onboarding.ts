@@ -24,7 +24,7 @@ export const onboarding: Translation<typeof source> = {
   steps: {
     schedule: {
       title: 'Which days do you work?',
-      description: 'Saturday matters: it changes how much leave every break costs.',
+      description: 'Your schedule decides how much leave each break costs.',
     },
     dates: {
       title: 'When were you hired?',

@@ -35,6 +35,7 @@ export const settings: Translation<typeof source> = {
     entitlement: 'Your annual leave',
     firstEntitlement: 'Your first annual leave',
     dayUnit: 'days',
+    firstAccrual: 'Available from %{date}',
     nextAccrual: 'New leave on %{date}',
     restartTitle: 'Your leave balance will be recalculated',
     restart:
@@ -95,7 +96,7 @@ export const settings: Translation<typeof source> = {
     label: 'Net monthly salary',
     hint: 'What reaches your account after deductions. It applies from %{date}.',
     minimumWageLabel: 'Against the net minimum wage',
-    minimumWageUnit: '×',
+    minimumWageUnit: 'times',
     minimumWage: 'Net minimum wage: %{amount}',
     history: 'Salary history',
     historyDescription: 'Add, correct or delete earlier salaries',
@@ -108,7 +109,7 @@ export const settings: Translation<typeof source> = {
     defaultSummary: 'No special rules',
     countsSaturdayAsLeave: {
       title: 'Saturday counts as leave',
-      example: 'Each Saturday inside your leave costs a full day: two weeks cost 11.',
+      example: 'Each Saturday inside your leave costs a full day: two weeks cost 11 days.',
     },
     countsEveAsFullDay: {
       title: 'An eve costs a full day',
@@ -138,7 +139,7 @@ export const settings: Translation<typeof source> = {
       title: 'Blocked dates',
       intro: 'Days when you have to be at work, such as month-end closing or the busy season.',
       emptyTitle: 'No blocked dates yet',
-      emptyMessage: 'Add a day or a range above, and no break puts leave on those days.',
+      emptyMessage: 'Add a day or a range above, and no leave is suggested on those days.',
     },
     none: 'None',
     start: 'First day',

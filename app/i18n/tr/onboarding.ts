@@ -21,7 +21,7 @@ export const onboarding = {
   steps: {
     schedule: {
       title: 'Hangi günler çalışıyorsun?',
-      description: 'Cumartesi önemli: her tatilin kaç gün izin tuttuğunu değiştirir.',
+      description: 'Bir tatil için kaç gün izin gerektiğini buna göre hesaplarız.',
     },
     dates: {
       title: 'Ne zaman işe girdin?',

@@ -21,12 +21,13 @@ export const settings = {
     hireSummary: 'İşe giriş: %{date}',
     birthSummary: 'Doğum: %{date}',
     hireDate: 'İşe giriş tarihi',
-    hireHint: 'Şu anki işvereninde çalışmaya başladığın gün.',
+    hireHint: 'Şu anki iş yerinde işe başladığın gün.',
     birthDate: 'Doğum tarihi',
     birthHint: '18 yaş ve altı ile 50 yaş ve üstü için yıllık izin en az 20 gündür.',
     entitlement: 'Yıllık izin hakkın',
     firstEntitlement: 'İlk yıllık izin hakkın',
     dayUnit: 'gün',
+    firstAccrual: 'Hak ediş: %{date}',
     nextAccrual: 'Yeni hak: %{date}',
     restartTitle: 'İzin bakiyen yeniden hesaplanacak',
     restart:
@@ -112,7 +113,7 @@ export const settings = {
     worksOnPublicHolidays: {
       title: 'Resmî tatillerde çalışırım',
       example:
-        'Tatil ancak iki izin gününün arasındaysa sana kalır: perşembe tatilse çarşamba ve cuma izin alırsın.',
+        'Yalnızca iki izin gününün arasında kalan tatilde çalışmazsın: perşembe için çarşamba ve cuma izin alırsın.',
     },
     contractualDays: 'Sözleşmedeki yıllık izin',
     contractualHint:
@@ -126,13 +127,13 @@ export const settings = {
       title: 'Şirket tatilleri',
       intro: 'İş yerinin kapalı olduğu ya da idari izin ilan edilen günler. İzninden düşmez.',
       emptyTitle: 'Henüz şirket tatili yok',
-      emptyMessage: 'Yukarıdan bir gün ya da aralık ekle; fırsatlar bu günleri tatil sayar.',
+      emptyMessage: 'Yukarıdan bir gün ya da aralık ekle; bu günleri tatil sayarız.',
     },
     blockedDates: {
       title: 'İzne kapalı günler',
       intro: 'Ay sonu kapanışı ya da yoğun sezon gibi işte olman gereken günler.',
       emptyTitle: 'Henüz gün eklemedin',
-      emptyMessage: 'Yukarıdan bir gün ya da aralık ekle; fırsatlar bu günlere izin koymaz.',
+      emptyMessage: 'Yukarıdan bir gün ya da aralık ekle; bu günlere izin önermeyiz.',
     },
     none: 'Eklenmedi',
     start: 'İlk gün',

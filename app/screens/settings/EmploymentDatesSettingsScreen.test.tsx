@@ -56,5 +56,5 @@ test('previews the first entitlement during the first year', async () => {
   await pickDate('Hire date', '2026-06-01');
 
   expect(screen.getByText('14')).toBeOnTheScreen();
-  expect(screen.getByText('New leave on 1 June 2027')).toBeOnTheScreen();
+  expect(screen.getByText('Available from 1 June 2027')).toBeOnTheScreen();
 });

@@ -27,6 +27,6 @@ test('describes a custom rotation by its length', () => {
 test('lists the employer rules that are on', () => {
   const policy = { ...DEFAULT_EMPLOYER_POLICY, countsEveAsFullDay: true, contractualLeaveDays: 22 };
   expect(describeEmployerPolicy(localizer, policy)).toBe(
-    'An eve costs a full day · 22 days by contract',
+    'An eve costs a full day\n22 days by contract',
   );
 });

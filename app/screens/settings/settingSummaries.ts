@@ -1,4 +1,4 @@
-import type { EmployerPolicy } from '../../domain/calendar/employerPolicy';
+import { type EmployerPolicy, POLICY_SWITCHES } from '../../domain/calendar/employerPolicy';
 import { findRotationPreset, getScheduleKind } from '../../domain/calendar/schedulePresets';
 import { toCycle, type WorkSchedule } from '../../domain/calendar/workSchedule';
 import type { PaydayRule } from '../../domain/payday/payday';
@@ -7,18 +7,11 @@ import type { Localizer } from '../../i18n/localizer';
 
 // Each function returns the current value of a setting, for its row's subtitle.
 
-export const POLICY_SWITCHES = [
-  'countsSaturdayAsLeave',
-  'countsEveAsFullDay',
-  'worksOnPublicHolidays',
-] as const;
-
-function joinParts(parts: (string | null)[], emptyText: string): string {
-  return parts.filter((part) => part !== null).join(' · ') || emptyText;
-}
-
 export function describeProfile({ t }: Localizer, profile: Profile): string {
-  return joinParts([profile.fullName, profile.jobTitle, profile.employer], t('common.notSet'));
+  return (
+    [profile.fullName, profile.jobTitle, profile.employer].filter(Boolean).join(' · ') ||
+    t('common.notSet')
+  );
 }
 
 export function describeDates({ t, formatDate }: Localizer, { hireDate, birthDate }: Profile) {
@@ -56,13 +49,9 @@ export function describePaydayRule({ t }: Localizer, rule: PaydayRule | null): s
 
 export function describeEmployerPolicy({ t }: Localizer, policy: EmployerPolicy): string {
   const count = policy.contractualLeaveDays;
-  return joinParts(
-    [
-      ...POLICY_SWITCHES.map((name) =>
-        policy[name] ? t(`settings.employer.${name}.title`) : null,
-      ),
-      count === null ? null : t('settings.employer.contractualSummary', { count }),
-    ],
-    t('settings.employer.defaultSummary'),
-  );
+  const lines = [
+    ...POLICY_SWITCHES.map((name) => policy[name] && t(`settings.employer.${name}.title`)),
+    count !== null && t('settings.employer.contractualSummary', { count }),
+  ];
+  return lines.filter(Boolean).join('\n') || t('settings.employer.defaultSummary');
 }

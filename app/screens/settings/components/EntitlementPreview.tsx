@@ -31,7 +31,9 @@ export function EntitlementPreview({ hireDate, birthDate }: EmploymentDates) {
       label={t(isFirstYear ? 'settings.dates.firstEntitlement' : 'settings.dates.entitlement')}
       value={formatNumber(days)}
       unit={t('settings.dates.dayUnit')}
-      detail={t('settings.dates.nextAccrual', { date: formatDate(nextAccrual.date) })}
+      detail={t(isFirstYear ? 'settings.dates.firstAccrual' : 'settings.dates.nextAccrual', {
+        date: formatDate(nextAccrual.date),
+      })}
     />
   );
 }

@@ -1,7 +1,7 @@
 import { useController } from 'react-hook-form';
 import { SwitchRow } from '../../../components/SwitchRow';
 import { useLocalizer } from '../../../context/LocalizerContext';
-import type { POLICY_SWITCHES } from '../settingSummaries';
+import type { POLICY_SWITCHES } from '../../../domain/calendar/employerPolicy';
 
 type PolicySwitchName = (typeof POLICY_SWITCHES)[number];
 

@@ -82,6 +82,16 @@ export function RotationCard({ value, onChange, error }: RotationProps & { error
         value={preset}
         onChange={selectPreset}
       />
+      {preset === 'alternateSaturdays' ? (
+        <WorkingSaturdayChips value={value} onChange={onChange} />
+      ) : (
+        <DateField
+          label={t('settings.schedule.anchorDate')}
+          hint={t('settings.schedule.anchorHint')}
+          value={value.anchorDate}
+          onChange={(anchorDate) => onChange({ ...value, anchorDate })}
+        />
+      )}
       <SelectField
         label={t('settings.schedule.cycleLength')}
         options={CYCLE_LENGTHS.map((count) => ({
@@ -93,16 +103,6 @@ export function RotationCard({ value, onChange, error }: RotationProps & { error
       />
       <CycleGrid cycle={value.cycle} onChange={(cycle) => onChange({ ...value, cycle })} />
       {error !== undefined && <FieldError message={error} />}
-      {preset === 'alternateSaturdays' ? (
-        <WorkingSaturdayChips value={value} onChange={onChange} />
-      ) : (
-        <DateField
-          label={t('settings.schedule.anchorDate')}
-          hint={t('settings.schedule.anchorHint')}
-          value={value.anchorDate}
-          onChange={(anchorDate) => onChange({ ...value, anchorDate })}
-        />
-      )}
     </Card>
   );
 }

@@ -6,13 +6,12 @@ import { TextField } from '../../../components/form/TextField';
 import { RowGroup } from '../../../components/RowGroup';
 import { Text } from '../../../components/Text';
 import { useLocalizer } from '../../../context/LocalizerContext';
-import type { EmployerPolicy } from '../../../domain/calendar/employerPolicy';
+import { type EmployerPolicy, POLICY_SWITCHES } from '../../../domain/calendar/employerPolicy';
 import { trackContractChange } from '../../../domain/leave/leaveTracking';
 import { LIMITS } from '../../../domain/limits';
 import { allowBlank, createNumberSchema } from '../../../i18n/fieldSchemas';
 import { employerPolicySchema } from '../../../store/schemas/profileSchemas';
 import { PolicySwitch } from '../components/PolicySwitch';
-import { POLICY_SWITCHES } from '../settingSummaries';
 import type { Editor } from './editor';
 
 type EmployerValues = Omit<EmployerPolicy, 'contractualLeaveDays'> & {
