@@ -131,6 +131,13 @@ test('keeps a confirmed answer when its step is skipped after going back', async
   expect((await readStoredUserData(services)).profile.paydayRule).toEqual({ type: 'lastWorking' });
 });
 
+test('reports a failed save', async () => {
+  const services = await openStep('salary');
+  services.storage.rejectsWrites = true;
+  await press('Finish');
+  expect(screen.getByText(/^Not saved/)).toBeOnTheScreen();
+});
+
 test('saves every answer on a retry after a failed save', async () => {
   const services = await openStep('payday');
   await press('Last working day', 'radio');
@@ -138,7 +145,6 @@ test('saves every answer on a retry after a failed save', async () => {
   await typeText('Net monthly salary', '45000');
   services.storage.rejectsWrites = true;
   await press('Finish');
-  expect(screen.getByText(/^Not saved/)).toBeOnTheScreen();
 
   services.storage.rejectsWrites = false;
   await press('Finish');
