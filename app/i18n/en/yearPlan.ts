@@ -14,7 +14,7 @@ export const yearPlan: Translation<typeof source> = {
     longBreaks: 'Every break lasts 9 days or more.',
   },
   tenDayLeave: 'Include a 10-day leave',
-  tenDayLeaveHint: 'As Labour Law art. 56 requires',
+  tenDayLeaveHint: 'As Labour Law art.\u00A056 requires',
   tenDayLeaveBooked: 'Your booked leave meets this: %{dates}',
   summary: {
     one: '%{count} break of %{longest}',

@@ -11,7 +11,7 @@ export const yearPlan = {
     longBreaks: 'Her tatil en az 9 gün sürer.',
   },
   tenDayLeave: 'Bir iznim en az 10 gün olsun',
-  tenDayLeaveHint: 'İş Kanunu md. 56 gereği',
+  tenDayLeaveHint: 'İş Kanunu md.\u00A056 gereği',
   tenDayLeaveBooked: 'Kayıtlı iznin bu şartı karşılıyor: %{dates}',
   summary: '%{count} tatil · en uzunu %{longest}',
   share: 'Planı görsel olarak paylaş',

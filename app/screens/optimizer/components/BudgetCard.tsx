@@ -114,7 +114,7 @@ export function BudgetCard({ budgetDays, remainingDays, onChange }: BudgetCardPr
             allowFontScaling={false}
             onChangeText={handleChangeText}
             onBlur={handleBlur}
-            className={`h-11 w-[62px] grow rounded-xl border p-0 font-bold text-[22px] text-foreground ${error === undefined ? 'border-border focus:border-primary' : 'border-danger focus:border-danger'}`}
+            className={`h-11 w-[62px] rounded-xl border p-0 font-bold text-[22px] text-foreground ${isStacked ? 'grow' : ''} ${error === undefined ? 'border-border focus:border-primary' : 'border-danger focus:border-danger'}`}
             style={INPUT_STYLE}
           />
         </Stepper>
