@@ -31,6 +31,12 @@ describe('the list', () => {
     expect(screen.getByText('1 July 2027 · Upcoming')).toBeOnTheScreen();
   });
 
+  it('offers an earlier salary beside a single entry', async () => {
+    await renderHistory();
+    await press('Add an earlier salary');
+    expect(screen.getByLabelText('Net monthly salary')).toBeOnTheScreen();
+  });
+
   it('renders only the first rows of 600 entries', async () => {
     await renderHistory(createLargeProfile(0).salaryEntries);
     expect(screen.getAllByRole('button', { name: /₺/ }).length).toBeLessThan(50);

@@ -1,17 +1,17 @@
 import { Figure } from '../../../components/Figure';
 import { HeroCard } from '../../../components/HeroCard';
-import { Notice } from '../../../components/Notice';
 import { Text } from '../../../components/Text';
 import { useLocalizer } from '../../../context/LocalizerContext';
 import { useToday } from '../../../context/TodayContext';
 import type { SalaryChange } from '../../../domain/salary/salaryHistory';
+import { ShortHistoryNotice } from '../../premium/components/ShortHistoryNotice';
 
 export function LatestChangeCard({ change }: { change: SalaryChange }) {
   const { t, formatDate, formatMoney, formatSignedPercent } = useLocalizer();
   const { entry, previousEntry, changePercent } = change;
   const isUpcoming = entry.effectiveDate > useToday();
   if (!previousEntry || changePercent === null) {
-    return <Notice tone="info" message={t('salary.history.singleEntry')} />;
+    return <ShortHistoryNotice message={t('salary.history.singleEntry')} />;
   }
   return (
     <HeroCard>

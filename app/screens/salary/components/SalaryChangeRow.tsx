@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useWindowDimensions } from 'react-native';
 import { ChangePill } from '../../../components/ChangePill';
 import type { IconName } from '../../../components/Icon';
 import { ListRow } from '../../../components/ListRow';
@@ -15,6 +16,9 @@ const PERIOD_ICONS: Record<SalaryPeriod, { icon: IconName; accent: Accent }> = {
   upcoming: { icon: 'time-outline', accent: 'amber' },
 };
 
+/** Below this window width at font scale 1, the icon leaves too little room for an amount. */
+const MINIMUM_WIDTH_WITH_ICON = 300;
+
 interface SalaryChangeRowProps {
   change: SalaryChange;
   period: SalaryPeriod;
@@ -26,17 +30,19 @@ export function SalaryChangeRow({
 }: SalaryChangeRowProps) {
   const { t, formatDate, formatMoney } = useLocalizer();
   const navigation = useNavigation();
-  const details = [
-    formatDate(entry.effectiveDate),
-    period !== 'past' && t(`salary.history.${period}`),
+  const { width, fontScale } = useWindowDimensions();
+  const hasIcon = width / fontScale >= MINIMUM_WIDTH_WITH_ICON;
+  const date = formatDate(entry.effectiveDate);
+  const lines = [
+    period === 'past' ? date : `${date} · ${t(`salary.history.${period}`)}`,
     entry.grossKurus !== null &&
       t('salary.history.gross', { amount: formatMoney(entry.grossKurus) }),
   ];
   return (
     <ListRow
-      {...PERIOD_ICONS[period]}
+      {...(hasIcon && PERIOD_ICONS[period])}
       title={formatMoney(entry.netKurus)}
-      subtitle={details.filter(Boolean).join(' · ')}
+      subtitle={lines.filter(Boolean).join('\n')}
       trailing={
         changePercent === null ? (
           <Pill accent="gray" label={t('salary.history.first')} />

@@ -4,7 +4,7 @@ import { Text } from '../../../components/Text';
 import { useLocalizer } from '../../../context/LocalizerContext';
 import { useTheme } from '../../../context/ThemeContext';
 
-const LINE_PATH = 'M0 26C22 15 38 19 58 27S96 29 116 25S148 41 170 38S200 21 228 17S274 13 300 6';
+const LINE_PATH = 'M0 26C22 15 38 19 58 27S96 29 116 25S148 35 170 32S200 21 228 17S274 13 300 6';
 
 /** A fixed drawing of a chart. It has no axes and is labelled, so that nobody reads it as data. */
 export function TrendIllustration() {
