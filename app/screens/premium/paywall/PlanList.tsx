@@ -36,11 +36,16 @@ function PlanOption({ product, savingPercent, isSelected, isDisabled, onSelect }
           {t(`premium.plans.${kind}`)}
         </Text>
         {trialDays !== null && (
-          <Pill accent="green" label={t('premium.trialBadge', { count: trialDays })} />
+          <Pill
+            accent="green"
+            className="max-w-full"
+            label={t('premium.trialBadge', { count: trialDays })}
+          />
         )}
         {savingPercent !== null && (
           <Pill
             accent="violet"
+            className="max-w-full"
             label={t('premium.savingBadge', { percent: formatPercent(savingPercent) })}
           />
         )}

@@ -36,7 +36,7 @@ function LoadingPlans() {
         size="large"
         color={colors.primary}
       />
-      <Text aria-hidden color="muted">
+      <Text aria-hidden color="muted" className="text-center">
         {t('premium.loadingPlans')}
       </Text>
     </Card>
