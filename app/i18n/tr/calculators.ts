@@ -168,7 +168,7 @@ export const calculators = {
       'Brüt ücretin, son bilinen tavanı (%{amount}) aşmıyor. Tavan bugüne dek hiç düşmediği için sonuç değişmez.',
     typedCap: 'Yeni kıdem tavanı',
     capTooLow: 'Yeni tavan, son bilinen tavandan (%{amount}) düşük olamaz.',
-    atLeast: 'En az',
+    cappedAtLatest: 'Her yıl için en az %{amount} (son bilinen tavan)',
     capped: 'Her yıl için %{amount} (tavan uygulandı)',
     uncapped: 'Her yıl için %{amount}',
     underOneYear: 'Bir yıl dolmadan kıdem tazminatı doğmaz.',

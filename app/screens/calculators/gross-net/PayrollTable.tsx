@@ -13,18 +13,25 @@ interface PayrollTableProps extends Pick<MonthSelectionProps, 'payrollYear' | 'r
   renderDeductions(payslip: Payslip): ReactNode;
 }
 
-/** The width of the longest month name at font scale 1. */
+/** At font scale 1: the longest month name, a rate with its arrow, and a character of an amount. */
 const MONTH_WIDTH = 80;
+const RATE_WIDTH = 62;
+const CHARACTER_WIDTH = 8.7;
 
-/** Below this window width at font scale 1, the amounts do not fit beside the month and its rate. */
-const MINIMUM_INLINE_WIDTH = 300;
+/** The screen's and the card's padding, and the two gaps of a row. */
+const HORIZONTAL_SPACING = 32 + 32 + 16;
 
 /** One row a month. A row expands in place, because the deductions card is off screen by then. */
 export function PayrollTable({ payrollYear, resultBasis, renderDeductions }: PayrollTableProps) {
   const { t, formatMoney, formatPercent, getMonthName } = useLocalizer();
   const [expandedMonth, setExpandedMonth] = useState<number | null>(null);
   const { width, fontScale } = useWindowDimensions();
-  const isInline = width / fontScale >= MINIMUM_INLINE_WIDTH;
+  const maximumKurus = Math.max(
+    ...payrollYear.payslips.map((payslip) => payslip[`${resultBasis}Kurus`]),
+  );
+  const amountWidth = formatMoney(maximumKurus, 'kurus').length * CHARACTER_WIDTH;
+  const isInline =
+    (MONTH_WIDTH + RATE_WIDTH + amountWidth) * fontScale <= width - HORIZONTAL_SPACING;
   const inputBasis = resultBasis === 'net' ? 'gross' : 'net';
 
   return (

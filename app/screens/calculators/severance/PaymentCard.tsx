@@ -2,7 +2,6 @@ import { View } from 'react-native';
 import { Card } from '../../../components/Card';
 import type { IconName } from '../../../components/Icon';
 import { ListRow } from '../../../components/ListRow';
-import { Pill } from '../../../components/Pill';
 import { useLocalizer } from '../../../context/LocalizerContext';
 import type { Accent } from '../../../context/themeTokens';
 import type { Payment } from '../../../domain/payroll/terminationPay';
@@ -15,22 +14,13 @@ interface PaymentCardProps {
   /** How the payment is calculated, or why it is not owed. */
   subtitle: string;
   payment: Payment | null;
-  isLowerBound?: boolean;
 }
 
-export function PaymentCard({ payment, accent, isLowerBound, ...rowProps }: PaymentCardProps) {
+export function PaymentCard({ payment, accent, ...rowProps }: PaymentCardProps) {
   const { t } = useLocalizer();
   return (
     <Card padding="rows">
-      <ListRow
-        {...rowProps}
-        accent={payment ? accent : 'gray'}
-        trailing={
-          isLowerBound ? (
-            <Pill accent="amber" label={t('calculators.severance.atLeast')} />
-          ) : undefined
-        }
-      />
+      <ListRow {...rowProps} accent={payment ? accent : 'gray'} />
       {payment && (
         <View className="pb-2">
           <DeductionRows

@@ -12,7 +12,8 @@ export function TerminationBreakdown({ input, pay }: TerminationBreakdownProps) 
 
   function describeSeverance() {
     if (pay.severanceStatus !== 'due') return t(`calculators.severance.${pay.severanceStatus}`);
-    return t(`calculators.severance.${pay.isCapped ? 'capped' : 'uncapped'}`, {
+    const cappedKey = pay.isLowerBound ? 'cappedAtLatest' : 'capped';
+    return t(`calculators.severance.${pay.isCapped ? cappedKey : 'uncapped'}`, {
       amount: formatMoney(pay.yearlySeveranceKurus),
     });
   }
@@ -32,7 +33,6 @@ export function TerminationBreakdown({ input, pay }: TerminationBreakdownProps) 
         title={t('calculators.titles.severance')}
         subtitle={describeSeverance()}
         payment={pay.severance}
-        isLowerBound={pay.isLowerBound}
       />
       <PaymentCard
         icon="megaphone-outline"
