@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import { Text, type TextProps } from '../../../../components/Text';
 import { toPoints } from './storyLayout';
 
@@ -14,7 +15,10 @@ export function StoryText({ size, leading = 1.3, style, ...props }: StoryTextPro
       color="on-brand"
       allowFontScaling={false}
       numberOfLines={1}
-      style={[{ fontSize: toPoints(size), lineHeight: toPoints(size * leading) }, style]}
+      style={StyleSheet.flatten([
+        { fontSize: toPoints(size), lineHeight: toPoints(size * leading) },
+        style,
+      ])}
       {...props}
     />
   );
