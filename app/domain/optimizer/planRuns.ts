@@ -1,5 +1,5 @@
 import { type Candidates, containsHoliday, type Run } from './candidates';
-import { getRunDaysOff, getRunHalfDays, type LeaveSlot } from './leaveSlots';
+import { getRunDaysOff, getRunHalfDays, type LeaveSlot, toHalfDays } from './leaveSlots';
 import { getDaysOff, type PlanTable } from './planTable';
 
 /** A cell of a plan table. */
@@ -9,15 +9,24 @@ interface PlanState {
   budget: number;
 }
 
-/** Finds a run that ends on the last slot of `state` and reaches its total, with the state before it. */
+interface PlanStep {
+  run: Run;
+  previousState: PlanState;
+}
+
+/**
+ * Finds the shortest run that ends on the last slot of `state`, reaches its total and has more days
+ * off than leave days. A run without that gain is returned only when the total requires it.
+ */
 function findFinalRun(
   slots: readonly LeaveSlot[],
   { table, slotCount, budget }: PlanState,
-): { run: Run; previousState: PlanState } | null {
+): PlanStep | null {
   const last = slots[slotCount - 1];
   if (!last) return null;
   const daysOff = getDaysOff(table, slotCount, budget);
 
+  let fallbackStep: PlanStep | null = null;
   for (const { source, acceptsRun } of table.transitions) {
     for (let firstIndex = slotCount - 1; ; firstIndex--) {
       const first = slots[firstIndex];
@@ -25,15 +34,18 @@ function findFinalRun(
       const previousBudget = budget - getRunHalfDays(first, last);
       if (previousBudget < source.minimumBudget) break;
       const total = getDaysOff(source, firstIndex - 1, previousBudget) + getRunDaysOff(first, last);
-      if (total === daysOff && acceptsRun(first, last)) {
-        return {
-          run: [first, last],
-          previousState: { table: source, slotCount: firstIndex - 1, budget: previousBudget },
-        };
-      }
+      // A run without a gain is extended only while it keeps the total.
+      if (fallbackStep && total !== daysOff) break;
+      if (total !== daysOff || !acceptsRun(first, last)) continue;
+      const step: PlanStep = {
+        run: [first, last],
+        previousState: { table: source, slotCount: firstIndex - 1, budget: previousBudget },
+      };
+      if (toHalfDays(getRunDaysOff(first, last)) > getRunHalfDays(first, last)) return step;
+      fallbackStep ??= step;
     }
   }
-  return null;
+  return getDaysOff(table, slotCount - 1, budget) === daysOff ? null : fallbackStep;
 }
 
 /**

@@ -41,6 +41,11 @@ test('spreads ordinary weekends over every month', () => {
   expect(new Set(opportunities.map(({ leaveRange }) => getMonth(leaveRange.start))).size).toBe(12);
 });
 
+test('spare leave extends weekends and adds no single midweek day', () => {
+  const plan = optimizePlan({ today: '2027-11-05', budgetDays: 14, strategy: 'mostDaysOff' });
+  expect(plan.opportunities.filter(({ ratio }) => ratio === 1)).toEqual([]);
+});
+
 test('an excluded break is not replaced by its shifted alternative', () => {
   const plan = optimizePlan({
     budgetDays: 5,
