@@ -32,7 +32,6 @@ export function AboutScreen({ navigation }: ScreenProps<'About'>) {
       <RowGroup>
         <ListRow
           icon="library-outline"
-          accent="amber"
           title={t('backup.about.sources')}
           subtitle={t('backup.about.sourcesSubtitle')}
           onPress={() => navigation.navigate('ReferenceData')}

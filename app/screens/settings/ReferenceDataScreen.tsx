@@ -13,6 +13,7 @@ import { type BundledTableName, listBundledTables } from '../../domain/bundledTa
 import { ASSETS, findRate, type RateSnapshot } from '../../domain/rates/rateSnapshot';
 import { useRateSnapshot, useRateState } from '../../hooks/useRates';
 import { useToast } from '../../hooks/useToast';
+import { useWidthClass } from '../../hooks/useWidthClass';
 import { formatRate } from '../../i18n/assetFormatter';
 
 const TABLE_ICONS: Record<BundledTableName, Pick<ListRowProps, 'icon' | 'accent'>> = {
@@ -31,6 +32,7 @@ function RateRows({ snapshot }: { snapshot: RateSnapshot }) {
   const localizer = useLocalizer();
   const { t, formatDate } = localizer;
   const { rateSource } = useServices();
+  const hasIcon = useWidthClass() !== 'minimal';
   return (
     <RowGroup title={rateSource.getAttribution(localizer)}>
       {ASSETS.map((asset) => {
@@ -38,7 +40,7 @@ function RateRows({ snapshot }: { snapshot: RateSnapshot }) {
         return (
           <ListRow
             key={asset}
-            {...ASSET_ICONS[asset]}
+            {...(hasIcon && ASSET_ICONS[asset])}
             title={
               asset === 'gold' ? t('salary.referenceData.goldGram') : t(`salary.assets.${asset}`)
             }

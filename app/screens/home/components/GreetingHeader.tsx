@@ -1,14 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
 import { View } from 'react-native';
 import { IconButton } from '../../../components/IconButton';
 import { Logo } from '../../../components/Logo';
 import { HeaderBar } from '../../../components/ScreenHeader';
 import { Text } from '../../../components/Text';
 import { useLocalizer } from '../../../context/LocalizerContext';
-import { useServices } from '../../../context/ServicesContext';
 import { useToday } from '../../../context/TodayContext';
-import { useForegroundEffect } from '../../../hooks/useForegroundEffect';
+import { useNow } from '../../../hooks/useNow';
 import { getIstanbulHour } from '../../../utils/isoDate';
 
 function getTimeOfDay(now: Date) {
@@ -20,13 +18,9 @@ function getTimeOfDay(now: Date) {
 
 export function GreetingHeader() {
   const { t, formatDate } = useLocalizer();
-  const { clock } = useServices();
   const navigation = useNavigation();
   const today = useToday();
-  const [timeOfDay, setTimeOfDay] = useState<ReturnType<typeof getTimeOfDay>>(() =>
-    getTimeOfDay(clock.getNow()),
-  );
-  useForegroundEffect(useCallback(() => setTimeOfDay(getTimeOfDay(clock.getNow())), [clock]));
+  const timeOfDay = getTimeOfDay(useNow());
 
   return (
     <HeaderBar>

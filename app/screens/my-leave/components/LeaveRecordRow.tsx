@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { LEAVE_TYPE_ICONS } from '../../../components/leaveTypeIcons';
 import { ListRow } from '../../../components/ListRow';
 import { Pill } from '../../../components/Pill';
@@ -8,13 +8,11 @@ import { Text } from '../../../components/Text';
 import { useLocalizer } from '../../../context/LocalizerContext';
 import { useToday } from '../../../context/TodayContext';
 import { getLeaveStatus, type LeaveRecord } from '../../../domain/leave/leaveRecord';
+import { useWidthClass } from '../../../hooks/useWidthClass';
 import { formatLeaveLength } from '../../../i18n/leaveText';
 import { getYear } from '../../../utils/isoDate';
 
 const STATUS_ACCENTS = { planned: 'amber', taken: 'green', cancelled: 'gray' } as const;
-
-/** The screen width, at a font scale of 1, below which the dates need the icon's space. */
-const MINIMUM_WIDTH_FOR_ICON = 300;
 
 interface LeaveRecordRowProps {
   record: LeaveRecord;
@@ -32,7 +30,7 @@ export const LeaveRecordRow = memo(function LeaveRecordRow({
   const { t, formatDateRange } = localizer;
   const navigation = useNavigation();
   const today = useToday();
-  const { width, fontScale } = useWindowDimensions();
+  const hasIcon = useWidthClass() !== 'minimal';
   const status = getLeaveStatus(record, today);
   const isCancelled = status === 'cancelled';
   const { icon, accent } = LEAVE_TYPE_ICONS[record.type];
@@ -46,7 +44,7 @@ export const LeaveRecordRow = memo(function LeaveRecordRow({
 
   return (
     <ListRow
-      icon={width / fontScale >= MINIMUM_WIDTH_FOR_ICON ? icon : undefined}
+      icon={hasIcon ? icon : undefined}
       accent={isCancelled ? 'gray' : accent}
       title={t(`leave.types.${record.type}`)}
       subtitle={subtitleLines.join('\n')}

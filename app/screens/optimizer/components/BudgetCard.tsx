@@ -12,9 +12,9 @@ import {
   MAXIMUM_BUDGET_DAYS,
   MINIMUM_BUDGET_DAYS,
 } from '../../../domain/optimizer/optimizerSettings';
+import { useWidthClass } from '../../../hooks/useWidthClass';
 import { createNumberSchema, parseField } from '../../../i18n/fieldSchemas';
 import type { Localizer } from '../../../i18n/localizer';
-import { useWidthClass } from '../hooks/useWidthClass';
 import { Stepper } from './Stepper';
 
 const BUDGET_RANGE = { minimum: MINIMUM_BUDGET_DAYS, maximum: MAXIMUM_BUDGET_DAYS };

@@ -6,8 +6,8 @@ import { useLocalizer } from '../../../context/LocalizerContext';
 import { useToday } from '../../../context/TodayContext';
 import type { OptimizerSettings } from '../../../domain/optimizer/optimizerSettings';
 import { listPlanningYears } from '../../../domain/optimizer/planningYears';
+import { useWidthClass } from '../../../hooks/useWidthClass';
 import type { UpdateSettings } from '../hooks/useOptimizerSettings';
-import { useWidthClass } from '../hooks/useWidthClass';
 import { OptionsButton } from './OptionsButton';
 
 const VIEWS = [

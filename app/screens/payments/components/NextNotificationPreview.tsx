@@ -6,6 +6,7 @@ import { useToday } from '../../../context/TodayContext';
 import { getCurrentPayment } from '../../../domain/payments/currentPayments';
 import { getNextNotification } from '../../../domain/payments/notificationPlan';
 import type { PaymentReminder } from '../../../domain/payments/paymentReminder';
+import { useNow } from '../../../hooks/useNow';
 import { getYear } from '../../../utils/isoDate';
 import {
   applyFormValues,
@@ -13,7 +14,6 @@ import {
   type ReminderFormInput,
   type ReminderFormOutput,
 } from '../reminderFormSchema';
-import { useNow } from '../useNow';
 
 interface NextNotificationPreviewProps {
   /** The reminder that the form's values apply to. */

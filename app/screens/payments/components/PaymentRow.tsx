@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import type { IconName } from '../../../components/Icon';
 import { IconCircle } from '../../../components/IconCircle';
 import { Pill } from '../../../components/Pill';
@@ -10,6 +10,7 @@ import type { Accent } from '../../../context/themeTokens';
 import { useToday } from '../../../context/TodayContext';
 import type { CurrentPayment } from '../../../domain/payments/currentPayments';
 import type { PaymentKind } from '../../../domain/payments/paymentReminder';
+import { useWidthClass } from '../../../hooks/useWidthClass';
 import { countDaysBetween, getYear } from '../../../utils/isoDate';
 
 const KIND_STYLES: Record<PaymentKind, { icon: IconName; accent: Accent }> = {
@@ -26,9 +27,6 @@ const STATUS_STYLES = {
 } as const;
 
 const DUE_SOON_DAYS = 3;
-
-/** The screen width, at a font scale of 1, below which the status moves under the text. */
-const MINIMUM_WIDTH_FOR_STATUS_COLUMN = 300;
 
 function StatusPill({ payment: { status, dueDate } }: { payment: CurrentPayment }) {
   const { t } = useLocalizer();
@@ -54,8 +52,7 @@ interface PaymentRowProps {
 export const PaymentRow = memo(function PaymentRow({ payment, onPress }: PaymentRowProps) {
   const { t, formatDate, formatMonth, formatMoney } = useLocalizer();
   const today = useToday();
-  const { width, fontScale } = useWindowDimensions();
-  const hasStatusColumn = width / fontScale >= MINIMUM_WIDTH_FOR_STATUS_COLUMN;
+  const hasStatusColumn = useWidthClass() !== 'minimal';
   const { reminder, status, dueDate } = payment;
 
   function formatSchedule() {

@@ -8,8 +8,8 @@ import { useLocalizer } from '../../../context/LocalizerContext';
 import { useToday } from '../../../context/TodayContext';
 import type { CurrentPayment } from '../../../domain/payments/currentPayments';
 import { getNextNotification } from '../../../domain/payments/notificationPlan';
+import { useNow } from '../../../hooks/useNow';
 import { getMonth, getYear } from '../../../utils/isoDate';
-import { useNow } from '../useNow';
 import { useReminderActions } from '../useReminderActions';
 
 function PaymentDetails({ payment: { reminder, status, dueDate } }: { payment: CurrentPayment }) {

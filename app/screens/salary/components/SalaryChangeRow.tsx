@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useWindowDimensions } from 'react-native';
 import { ChangePill } from '../../../components/ChangePill';
 import type { IconName } from '../../../components/Icon';
 import { ListRow } from '../../../components/ListRow';
@@ -7,6 +6,7 @@ import { Pill } from '../../../components/Pill';
 import { useLocalizer } from '../../../context/LocalizerContext';
 import type { Accent } from '../../../context/themeTokens';
 import type { SalaryChange } from '../../../domain/salary/salaryHistory';
+import { useWidthClass } from '../../../hooks/useWidthClass';
 
 export type SalaryPeriod = 'past' | 'current' | 'upcoming';
 
@@ -15,9 +15,6 @@ const PERIOD_ICONS: Record<SalaryPeriod, { icon: IconName; accent: Accent }> = {
   current: { icon: 'wallet', accent: 'blue' },
   upcoming: { icon: 'time-outline', accent: 'amber' },
 };
-
-/** Below this window width at font scale 1, the icon leaves too little room for an amount. */
-const MINIMUM_WIDTH_WITH_ICON = 300;
 
 interface SalaryChangeRowProps {
   change: SalaryChange;
@@ -30,8 +27,7 @@ export function SalaryChangeRow({
 }: SalaryChangeRowProps) {
   const { t, formatDate, formatMoney } = useLocalizer();
   const navigation = useNavigation();
-  const { width, fontScale } = useWindowDimensions();
-  const hasIcon = width / fontScale >= MINIMUM_WIDTH_WITH_ICON;
+  const hasIcon = useWidthClass() !== 'minimal';
   const date = formatDate(entry.effectiveDate);
   const lines = [
     period === 'past' ? date : `${date} · ${t(`salary.history.${period}`)}`,

@@ -6,9 +6,9 @@ import {
   type OptimizerSettings,
   PLAN_STRATEGIES,
 } from '../../../../domain/optimizer/optimizerSettings';
+import { useWidthClass } from '../../../../hooks/useWidthClass';
 import type { UpdateSettings } from '../../hooks/useOptimizerSettings';
 import { useTenDayLeave } from '../../hooks/useTenDayLeave';
-import { useWidthClass } from '../../hooks/useWidthClass';
 
 interface PlanControlsProps {
   year: number;

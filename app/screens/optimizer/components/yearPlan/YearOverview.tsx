@@ -8,7 +8,7 @@ import { useTheme } from '../../../../context/ThemeContext';
 import type { ColorName } from '../../../../context/themeTokens';
 import type { WorkCalendar } from '../../../../domain/calendar/workCalendar';
 import type { Opportunity } from '../../../../domain/optimizer/opportunity';
-import { useWidthClass } from '../../hooks/useWidthClass';
+import { useWidthClass } from '../../../../hooks/useWidthClass';
 import { Legend } from '../Legend';
 import {
   CELL_SIZE,

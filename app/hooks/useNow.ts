@@ -1,6 +1,6 @@
 import { useCallback, useState } from 'react';
-import { useServices } from '../../context/ServicesContext';
-import { useForegroundEffect } from '../../hooks/useForegroundEffect';
+import { useServices } from '../context/ServicesContext';
+import { useForegroundEffect } from './useForegroundEffect';
 
 /** Returns the time of the mount or of the app's latest return to the foreground. */
 export function useNow(): Date {

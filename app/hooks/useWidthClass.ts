@@ -1,11 +1,11 @@
 import { useWindowDimensions } from 'react-native';
 
 const MINIMUM_REGULAR_WIDTH = 375;
-const MINIMUM_NARROW_WIDTH = 280;
+const MINIMUM_NARROW_WIDTH = 300;
 
 /**
  * Classifies the window's width divided by the font scale. `narrow` calls for shorter labels, and
- * `minimal` also for fewer controls in a row.
+ * `minimal` also for fewer icons and controls in a row.
  */
 export function useWidthClass(): 'regular' | 'narrow' | 'minimal' {
   const { width, fontScale } = useWindowDimensions();
