@@ -39,7 +39,7 @@ export function Notice({ tone, title, message, icon, action }: NoticeProps) {
         {action && (
           <Touchable
             onPress={action.onPress}
-            className="-mb-3 -mt-1 min-h-11 flex-row items-center gap-0.5 self-start"
+            className="-mb-3 -mt-1 min-h-11 flex-row items-center gap-0.5 self-start py-3"
           >
             <Text variant="footnote" weight="bold" color={color} className="shrink">
               {action.label}

@@ -31,7 +31,7 @@ export function ScreenHeader({ title, actions }: HeaderProps) {
   return (
     <HeaderBar>
       <IconButton icon="arrow-back" label={t('common.back')} onPress={navigation.goBack} />
-      <Text role="heading" variant="heading" numberOfLines={2} className="flex-1 text-center">
+      <Text role="heading" variant="heading" numberOfLines={3} className="flex-1 text-center">
         {title}
       </Text>
       <View className="min-w-11 flex-row justify-end gap-2">{actions}</View>

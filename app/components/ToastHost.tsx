@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -15,12 +15,15 @@ import { Touchable } from './Touchable';
 /** Clears the tab bar and a screen's footer. */
 const BOTTOM_OFFSET = 88;
 const SLIDE_DURATION_MS = 180;
+/** The action moves under a message that would be narrower. */
+const MINIMUM_MESSAGE_WIDTH = 130;
 
 function ToastMessage({
   props: { message, tone, action },
   isVisible,
   hide,
 }: ToastConfigParams<ToastContent>) {
+  const { fontScale } = useWindowDimensions();
   if (!isVisible) return null;
 
   function handleAction() {
@@ -29,12 +32,18 @@ function ToastMessage({
   }
 
   return (
-    <View className="mx-4 min-h-[52px] flex-row items-center gap-2.5 self-stretch rounded-2xl bg-inverse px-4 py-1">
+    <View className="mx-4 min-h-[52px] flex-row flex-wrap items-center justify-end gap-x-2.5 self-stretch rounded-2xl bg-inverse px-4 py-1">
       <Icon
         name={tone === 'error' ? 'alert-circle' : 'checkmark-circle'}
         color={tone === 'error' ? 'red' : 'green'}
       />
-      <Text variant="footnote" weight="medium" color="on-inverse" className="flex-1 py-2">
+      <Text
+        variant="footnote"
+        weight="medium"
+        color="on-inverse"
+        className="flex-1 py-2"
+        style={{ minWidth: MINIMUM_MESSAGE_WIDTH * fontScale }}
+      >
         {message}
       </Text>
       {action && (
