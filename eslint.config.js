@@ -62,6 +62,20 @@ module.exports = defineConfig([
     },
   },
   {
+    files: ['app/**/*.tsx'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            "JSXAttribute[name.name='style'] :not(CallExpression, Property) > ArrayExpression",
+          message:
+            "Use StyleSheet.flatten: NativeWind's web runtime appends to a style array, which the React Compiler reuses.",
+        },
+      ],
+    },
+  },
+  {
     files: ['app/{domain,data,utils}/**'],
     ignores: TEST_FILES,
     rules: {

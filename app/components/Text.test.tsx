@@ -17,3 +17,7 @@ test('keeps a fractional count on the line of its unit', () => {
 test('lets a line break after a year', () => {
   expect(renderText('2027 holidays')).toBe('2027 holidays');
 });
+
+test('lets a line break after the kuruş of a long amount', () => {
+  expect(renderText('₺73,729.87 for')).toBe('₺73,729.87 for');
+});

@@ -1,4 +1,5 @@
 import {
+  StyleSheet,
   Text as NativeText,
   type TextProps as NativeTextProps,
   type TextStyle,
@@ -42,7 +43,7 @@ const COLOR_CLASSES = {
 const TABULAR_STYLE: TextStyle = { fontVariant: ['tabular-nums'] };
 
 /** The space after a day of the month or a small count, as in `2 September` and `1.5 days`. */
-const SPACE_AFTER_NUMBER_PATTERN = /(\b\d{1,2}) (?=[a-zçğıöşü])/gi;
+const SPACE_AFTER_NUMBER_PATTERN = /((?:^|[^\d.,])\d{1,2}(?:[.,]\d{1,2})?) (?=[a-zçğıöşü])/gi;
 
 /** Keeps a number on the line of the word that follows it. */
 function bindNumbers(text: string): string {
@@ -75,7 +76,7 @@ export function Text({
     <NativeText
       maxFontSizeMultiplier={maximumScale}
       className={`${sizeClass} ${WEIGHT_CLASSES[weight ?? defaultWeight]} ${COLOR_CLASSES[color]} ${className}`}
-      style={isTabular ? [TABULAR_STYLE, style] : style}
+      style={isTabular ? StyleSheet.flatten([TABULAR_STYLE, style]) : style}
       {...props}
     >
       {typeof children === 'string' ? bindNumbers(children) : children}

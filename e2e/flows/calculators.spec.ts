@@ -35,3 +35,20 @@ test('a tenant moves the renewal to a month with a known rate', async ({ page })
 
   await expect(page.getByText('₺35.405,10', { exact: true })).toBeVisible();
 });
+
+test('a loss keeps its colour after a gain was shown', async ({ page }) => {
+  const { t, typeText } = await openPreview(page, {
+    profile: 'empty',
+    screen: 'RaiseVsInflation',
+    today: '2026-06-01',
+  });
+  const getAmount = (label) => page.getByText(label).locator('..').getByText('₺');
+  await typeText(t('calculators.raise.oldSalary'), '50.000');
+  await typeText(t('calculators.raise.newSalary'), '51.000');
+  await typeText(t('calculators.raise.newSalary'), '90.000');
+  await getAmount(t('calculators.raise.surplus')).waitFor();
+
+  await typeText(t('calculators.raise.newSalary'), '51.000');
+
+  await expect(getAmount(t('calculators.raise.shortfall'))).not.toHaveClass(/text-green-strong/);
+});
