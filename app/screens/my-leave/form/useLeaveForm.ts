@@ -12,6 +12,7 @@ import { removeRecord, upsertRecord } from '../../../domain/records';
 import { useLeaveEvents } from '../../../hooks/useLeaveEvents';
 import { useToast } from '../../../hooks/useToast';
 import { useWorkCalendar } from '../../../hooks/useWorkCalendar';
+import { waitForPaint } from '../../../utils/waitForPaint';
 import {
   createLeaveFormSchema,
   createNewFormValues,
@@ -95,6 +96,8 @@ export function useLeaveForm(recordId: string | undefined) {
 
   /** Validates and stores the form, with `newStatus` if given. Resolves to `null` when it is not stored. */
   async function saveRecord(newStatus?: LeaveStatus): Promise<LeaveRecord | null> {
+    // The button's spinner shows before the draft is checked against every record.
+    await waitForPaint();
     let record: LeaveRecord | null = null;
     await handleSubmit(async (values) => {
       record = await storeRecord({ ...values, status: newStatus ?? values.status });
