@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { startTransition, useMemo, useOptimistic, useState } from 'react';
 import { TextInput, type TextStyle, View } from 'react-native';
 import { Card } from '../../../components/Card';
 import { FieldError } from '../../../components/form/FieldFrame';
@@ -66,7 +66,8 @@ function BudgetLabel({ budgetDays, remainingDays, onChange }: BudgetCardProps) {
   );
 }
 
-export function BudgetCard({ budgetDays, remainingDays, onChange }: BudgetCardProps) {
+export function BudgetCard({ budgetDays: appliedDays, remainingDays, onChange }: BudgetCardProps) {
+  const [budgetDays, showBudgetDays] = useOptimistic(appliedDays);
   const localizer = useLocalizer();
   const schema = useMemo(() => createBudgetSchema(localizer), [localizer]);
   // Typed text stays as it is until the field loses focus, and after that while it is invalid.
@@ -75,15 +76,23 @@ export function BudgetCard({ budgetDays, remainingDays, onChange }: BudgetCardPr
   const label = localizer.t('optimizer.budget.field');
   const isStacked = useWidthClass() === 'minimal';
 
+  /** The card shows `days` at once; the rest of the screen follows at a low priority. */
+  function applyBudget(days: number | null) {
+    startTransition(() => {
+      showBudgetDays(days ?? getDefaultBudgetDays(remainingDays));
+      onChange(days);
+    });
+  }
+
   function replaceBudget(days: number | null) {
     setTypedText(null);
-    onChange(days);
+    applyBudget(days);
   }
 
   function handleChangeText(text: string) {
     setTypedText(text);
     const { value } = parseField(schema, text);
-    if (value !== null) onChange(value);
+    if (value !== null) applyBudget(value);
   }
 
   function handleBlur() {
