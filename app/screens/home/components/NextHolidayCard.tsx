@@ -12,6 +12,7 @@ import { useToday } from '../../../context/TodayContext';
 import { LAST_HOLIDAY_YEAR } from '../../../data/holidays';
 import { getNextHoliday, type Holiday } from '../../../domain/calendar/holidays';
 import { findHolidayBridge } from '../../../domain/optimizer/holidayBridge';
+import { useWidthClass } from '../../../hooks/useWidthClass';
 import { useWorkCalendar } from '../../../hooks/useWorkCalendar';
 import { countDaysBetween, getYear } from '../../../utils/isoDate';
 
@@ -54,6 +55,7 @@ function BridgeButton({ holiday }: { holiday: Holiday }) {
 export function NextHolidayCard() {
   const { t, formatNumber, formatDateRange } = useLocalizer();
   const today = useToday();
+  const separator = useWidthClass() === 'minimal' ? '\n' : ' · ';
   const holiday = getNextHoliday(today);
 
   if (!holiday) {
@@ -84,7 +86,7 @@ export function NextHolidayCard() {
         />
       )}
       <Text weight="semibold" color="on-brand">
-        {`${t(`holidays.names.${holiday.id}`)} · ${dates}`}
+        {`${t(`holidays.names.${holiday.id}`)}${separator}${dates}`}
       </Text>
       <BridgeButton holiday={holiday} />
     </HeroCard>
