@@ -1,4 +1,5 @@
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
+import { useUnscaledWidth } from '../hooks/useUnscaledWidth';
 import { Text, type TextColor } from './Text';
 
 interface FigureProps {
@@ -21,10 +22,10 @@ const HORIZONTAL_PADDING = 72;
 
 /** A large number with its unit on the same baseline. */
 export function Figure({ value, unit, size = 'display', color = 'foreground' }: FigureProps) {
-  const { width, fontScale } = useWindowDimensions();
+  const availableWidth = useUnscaledWidth(HORIZONTAL_PADDING);
   const allowedSizes = SIZES.slice(SIZES.findIndex(({ variant }) => variant === size));
   const fittingSize = allowedSizes.find(
-    ({ digitWidth }) => value.length * digitWidth * fontScale <= width - HORIZONTAL_PADDING,
+    ({ digitWidth }) => value.length * digitWidth <= availableWidth,
   );
   return (
     <View

@@ -1,5 +1,5 @@
-import { useWindowDimensions } from 'react-native';
 import type { Accent } from '../context/themeTokens';
+import { useUnscaledWidth } from '../hooks/useUnscaledWidth';
 import { Card } from './Card';
 import type { IconName } from './Icon';
 import { IconCircle } from './IconCircle';
@@ -18,8 +18,7 @@ const ACTION_WIDTH = 74;
 
 /** One row of actions, or two columns when large text leaves the labels no room. */
 export function QuickActions({ actions }: { actions: readonly QuickAction[] }) {
-  const { width, fontScale } = useWindowDimensions();
-  const fitsOneRow = actions.length * ACTION_WIDTH * fontScale <= width;
+  const fitsOneRow = actions.length * ACTION_WIDTH <= useUnscaledWidth();
   return (
     <Card padding="none" className="flex-row flex-wrap px-1">
       {actions.map(({ label, icon, accent, onPress }) => (

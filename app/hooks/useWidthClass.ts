@@ -1,4 +1,4 @@
-import { useWindowDimensions } from 'react-native';
+import { useUnscaledWidth } from './useUnscaledWidth';
 
 const MINIMUM_REGULAR_WIDTH = 375;
 const MINIMUM_NARROW_WIDTH = 300;
@@ -8,8 +8,7 @@ const MINIMUM_NARROW_WIDTH = 300;
  * `minimal` also for fewer icons and controls in a row.
  */
 export function useWidthClass(): 'regular' | 'narrow' | 'minimal' {
-  const { width, fontScale } = useWindowDimensions();
-  const relativeWidth = width / fontScale;
+  const relativeWidth = useUnscaledWidth();
   if (relativeWidth >= MINIMUM_REGULAR_WIDTH) return 'regular';
   return relativeWidth >= MINIMUM_NARROW_WIDTH ? 'narrow' : 'minimal';
 }

@@ -1,6 +1,6 @@
-import { useWindowDimensions } from 'react-native';
 import { useLocalizer } from '../../context/LocalizerContext';
 import { LIMITS } from '../../domain/limits';
+import { useUnscaledWidth } from '../../hooks/useUnscaledWidth';
 import { parseAmountKurus } from '../../utils/money';
 import { TextField, type TextFieldProps } from './TextField';
 
@@ -13,9 +13,9 @@ const HORIZONTAL_PADDING = 96;
 /** A lira amount. Leaving the field rewrites a valid amount, which shows how it was read. */
 export function AmountField(props: Omit<TextFieldProps, 'prefix' | 'inputMode'>) {
   const { formatAmountInput } = useLocalizer();
-  const { width, fontScale } = useWindowDimensions();
-  const largeTextWidth = `₺${props.value}`.length * LARGE_DIGIT_WIDTH * fontScale;
-  const size = largeTextWidth <= width - HORIZONTAL_PADDING ? props.size : 'regular';
+  const availableWidth = useUnscaledWidth(HORIZONTAL_PADDING);
+  const largeTextWidth = `₺${props.value}`.length * LARGE_DIGIT_WIDTH;
+  const size = largeTextWidth <= availableWidth ? props.size : 'regular';
 
   function handleBlur() {
     const kurus = parseAmountKurus(props.value);

@@ -1,6 +1,7 @@
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
+import { useUnscaledWidth } from '../../../hooks/useUnscaledWidth';
 
 interface ComparedValue {
   value: string;
@@ -33,10 +34,10 @@ function CaptionedValue({ value, caption, className, textClassName }: CaptionedV
 
 /** Two values side by side, or one above the other when either is too long for half of a card. */
 export function ComparedValues({ start, end }: { start: ComparedValue; end: ComparedValue }) {
-  const { width, fontScale } = useWindowDimensions();
-  const valueWidth = Math.max(start.value.length, end.value.length) * CHARACTER_WIDTH * fontScale;
+  const availableWidth = useUnscaledWidth(HORIZONTAL_SPACING);
+  const valueWidth = Math.max(start.value.length, end.value.length) * CHARACTER_WIDTH;
 
-  if (valueWidth > (width - HORIZONTAL_SPACING) / 2) {
+  if (valueWidth > availableWidth / 2) {
     return (
       <View className="items-start gap-1">
         <CaptionedValue {...start} />

@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { Card } from '../../../components/Card';
 import { IconCircle } from '../../../components/IconCircle';
 import { Text } from '../../../components/Text';
 import { useLocalizer } from '../../../context/LocalizerContext';
+import { useUnscaledWidth } from '../../../hooks/useUnscaledWidth';
 
 const CALCULATORS = [
   { route: 'GrossNet', name: 'grossNet', icon: 'swap-vertical', accent: 'blue' },
@@ -18,8 +19,7 @@ const MINIMUM_INLINE_WIDTH = 360;
 export function CalculatorGrid() {
   const { t } = useLocalizer();
   const navigation = useNavigation();
-  const { width, fontScale } = useWindowDimensions();
-  const isInline = width / fontScale >= MINIMUM_INLINE_WIDTH;
+  const isInline = useUnscaledWidth() >= MINIMUM_INLINE_WIDTH;
   return (
     <View className="flex-row flex-wrap gap-2">
       {CALCULATORS.map(({ route, name, icon, accent }) => (
